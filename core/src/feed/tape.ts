@@ -1,0 +1,88 @@
+import findLast from 'lodash/findLast'
+import type { MatchState } from '../model/match'
+import { cursorOf, fold } from './fold'
+import type { Stretch } from './messages'
+
+/** Bounds the revisions folded to reach any moment. */
+const REEL_LENGTH = 32
+
+interface Reel {
+  start: MatchState
+  revisions: Uint8Array[]
+}
+
+/**
+ * An unbroken stretch of a match that can be read at any moment. It keeps revisions as bytes,
+ * with a folded state now and then, so a whole game takes about as much memory as its download.
+ */
+export interface Tape {
+  first: MatchState
+  head: MatchState
+  reels: Reel[]
+}
+
+export const startTape = (state: MatchState): Tape => ({
+  first: state,
+  head: state,
+  reels: [{ start: state, revisions: [] }],
+})
+
+export function extendTape(tape: Tape, revisions: Uint8Array[]): Tape {
+  if (revisions.length === 0) return tape
+  const reels = tape.reels.slice(0, -1)
+  let reel = tape.reels.at(-1) as Reel
+  let { head } = tape
+  for (const revision of revisions) {
+    if (reel.revisions.length === REEL_LENGTH) {
+      reels.push(reel)
+      reel = { start: head, revisions: [] }
+    }
+    reel = { start: reel.start, revisions: [...reel.revisions, revision] }
+    head = fold(head, revision)
+  }
+  return { first: tape.first, head, reels: [...reels, reel] }
+}
+
+/**
+ * Applies the reply to a poll that carried `askedCursor`. A reply to any cursor but the present
+ * one is late or repeated, and is dropped: the next poll asks for whatever it held.
+ */
+export function receive(
+  tape: Tape | null,
+  askedCursor: string | null,
+  { base, revisions }: Stretch,
+): Tape | null {
+  if (askedCursor !== (tape && cursorOf(tape.head))) return tape
+  const start = base ? startTape(base) : tape
+  return start && extendTape(start, revisions)
+}
+
+/** Puts history in front of a tape, if it ends exactly where the tape begins. */
+export function prepend(tape: Tape, earlier: Tape): Tape {
+  if (cursorOf(earlier.head) !== cursorOf(tape.first)) return tape
+  return {
+    first: earlier.first,
+    head: tape.head,
+    reels: [...earlier.reels, ...tape.reels],
+  }
+}
+
+/** The last state that passes a test which, once it fails, fails for good. Null if none does. */
+export function lastStateWhere(
+  tape: Tape,
+  passes: (state: MatchState) => boolean,
+): MatchState | null {
+  if (passes(tape.head)) return tape.head
+  const reel = findLast(tape.reels, ({ start }) => passes(start))
+  if (!reel) return null
+  let state = reel.start
+  for (const revision of reel.revisions) {
+    const next = fold(state, revision)
+    if (!passes(next)) break
+    state = next
+  }
+  return state
+}
+
+export const stateAt = (tape: Tape, time: number): MatchState | null =>
+  lastStateWhere(tape, (state) => state.time <= time)
