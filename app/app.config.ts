@@ -1,0 +1,37 @@
+import type { ExpoConfig } from 'expo/config'
+import { version } from '../package.json'
+
+const BACKGROUND = '#121212'
+const APP_ID = process.env.APP_ID ?? 'org.livematchtracker.app'
+
+/** The backend's address on phones. The web build leaves it unset and uses its own origin. */
+const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '') || undefined
+
+const config: ExpoConfig = {
+  name: 'Live Match Tracker',
+  slug: 'live-match-tracker',
+  scheme: 'livematchtracker',
+  version,
+  orientation: 'default',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND,
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-video', { supportsBackgroundPlayback: true }],
+    ['expo-localization', { supportedLocales: ['en', 'pt'] }],
+  ],
+  extra: { apiUrl },
+}
+
+export default config
