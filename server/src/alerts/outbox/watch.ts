@@ -7,11 +7,11 @@ import { withAlertTables } from '../tables'
 import { ALERT_LIFETIME_MS } from './push'
 import { sendAlerts, type Sender } from './sender'
 
-const CHECKS_PER_SOURCE_POLL = 5
+const CHECK_PERIOD_MS = 500
 
 /** Sends alerts as they reach the outbox, until the signal aborts. */
 export function watchOutbox(
-  { db, settings, onAir, health, log, metrics }: Context,
+  { db, onAir, health, log, metrics }: Context,
   relay: Relay,
   signal: AbortSignal,
 ): Promise<void> {
@@ -38,7 +38,7 @@ export function watchOutbox(
       await sendAlerts(sender, signal)
     },
     {
-      periodMs: settings.SOURCE_POLL_MS / CHECKS_PER_SOURCE_POLL,
+      periodMs: CHECK_PERIOD_MS,
       signal,
       onError(error) {
         if (error instanceof NotTakenError) {
