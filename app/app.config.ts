@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
-import { version } from '../package.json'
+import { description, version } from '../package.json'
 
 const BACKGROUND = '#121212'
 const APP_ID = process.env.APP_ID ?? 'org.livematchtracker.app'
@@ -15,9 +15,15 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND,
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BACKGROUND,
+    },
     permissions: ['android.permission.POST_NOTIFICATIONS'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -26,8 +32,21 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single' },
+  web: {
+    output: 'single',
+    favicon: './assets/favicon.png',
+    themeColor: BACKGROUND,
+    description,
+  },
   plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: BACKGROUND,
+      },
+    ],
     ['expo-video', { supportsBackgroundPlayback: true }],
     ['expo-localization', { supportedLocales: ['en', 'pt'] }],
   ],

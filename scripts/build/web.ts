@@ -1,0 +1,33 @@
+// Exports the web app, and compresses each file once so that the backend never has to.
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
+import { join, resolve } from 'node:path'
+import { promisify } from 'node:util'
+import { brotliCompress, gzip } from 'node:zlib'
+import { runExpo } from '../support/expo'
+
+const OUTPUT_DIR = resolve('dist/web')
+const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/
+
+async function compress(path: string): Promise<void> {
+  const bytes = await readFile(path)
+  await Promise.all([
+    promisify(brotliCompress)(bytes).then((packed) =>
+      writeFile(`${path}.br`, packed),
+    ),
+    promisify(gzip)(bytes, { level: 9 }).then((packed) =>
+      writeFile(`${path}.gz`, packed),
+    ),
+  ])
+}
+
+// The web app talks to the origin that served it, whatever address the phones are given.
+await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIR], {
+  API_URL: '',
+})
+await rm(join(OUTPUT_DIR, 'metadata.json'))
+const files = await readdir(OUTPUT_DIR, { recursive: true })
+await Promise.all(
+  files
+    .filter((file) => COMPRESSIBLE.test(file))
+    .map((file) => compress(join(OUTPUT_DIR, file))),
+)
