@@ -140,12 +140,14 @@ const gameEvent = record<GameEvent>({
       goldSwing: counter,
     }),
   ),
+  earliestSec: counterOrNull,
 })
 
 export const gameShape = record<GameDetail>({
   players: list(player),
   roshanSec: counter,
   events: list(gameEvent),
+  leadBeforeDeaths: counter,
   graph: list(
     record<GraphPoint>({
       minute: counter,

@@ -99,6 +99,17 @@ export interface GameEvent {
   victimHeroId: number | null
   buildingKey: BuildingKey | null
   fight: Fight | null
+  /** Set when the feed was out: the event fell somewhere between this and `atSec`. */
+  earliestSec: number | null
+}
+
+export const BLANK_EVENT: Omit<GameEvent, 'type' | 'atSec'> = {
+  side: null,
+  heroId: null,
+  victimHeroId: null,
+  buildingKey: null,
+  fight: null,
+  earliestSec: null,
 }
 
 export interface GraphPoint {
@@ -122,6 +133,8 @@ export interface GameDetail {
   roshanSec: number
   /** Append-only, so an index is an identity. Purchases are kept with their players. */
   events: GameEvent[]
+  /** Radiant's net worth lead before the latest run of deaths, in case it grows into a team fight. */
+  leadBeforeDeaths: number
   /** The whole minutes that were seen. A missing minute is a gap in the data. */
   graph: GraphPoint[]
 }

@@ -1,0 +1,32 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises'
+
+export const CORE_FOLDER = new URL(
+  '../../core/src/catalogue/generated/',
+  import.meta.url,
+)
+export const APP_FOLDER = new URL('../../app/src/generated/', import.meta.url)
+
+export async function emptyFolders(): Promise<void> {
+  for (const folder of [CORE_FOLDER, APP_FOLDER]) {
+    await rm(folder, { recursive: true, force: true })
+    await mkdir(folder, { recursive: true })
+  }
+}
+
+export const write = (
+  folder: URL,
+  name: string,
+  source: string,
+): Promise<void> =>
+  writeFile(
+    new URL(name, folder),
+    `// Written by scripts/catalogue. Do not edit.\n${source}\n`,
+  )
+
+export const tableModule = (
+  name: string,
+  rowType: string,
+  rows: object,
+): string =>
+  `import type { ${rowType} } from '../rows'
+export const ${name}: Record<number, ${rowType}> = ${JSON.stringify(rows)}`
