@@ -57,16 +57,6 @@ export function receive(
   return start && extendTape(start, revisions)
 }
 
-/** Puts history in front of a tape, if it ends exactly where the tape begins. */
-export function prepend(tape: Tape, earlier: Tape): Tape {
-  if (cursorOf(earlier.head) !== cursorOf(tape.first)) return tape
-  return {
-    first: earlier.first,
-    head: tape.head,
-    reels: [...earlier.reels, ...tape.reels],
-  }
-}
-
 /** The last state that passes a test which, once it fails, fails for good. Null if none does. */
 export function lastStateWhere(
   tape: Tape,
