@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react'
+
+export function PlayerSlot(_props: { matchId: string }): ReactNode {
+  return null
+}

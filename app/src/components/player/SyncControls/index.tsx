@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react'
+
+export function SyncControls(_props: { matchId: string }): ReactNode {
+  return null
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { OfflineBar } from '../../generic/OfflineBar'
+import { IconButton } from '../IconButton'
+import { Text } from '../Text'
+import { styles } from './styles'
+
+interface Props {
+  title: string
+  subtitle?: string
+  /** For a screen that was pushed: it has a back button. */
+  pushed?: boolean
+  /** The title bar spans the screen instead of the list column. */
+  wide?: boolean
+  /** At the right end of the title bar. */
+  actions?: ReactNode
+  /** When the data on show was fetched, for the offline bar. */
+  updatedAt?: number
+  children?: ReactNode
+}
+
+export function Screen({
+  title,
+  subtitle,
+  pushed = false,
+  wide = false,
+  actions,
+  updatedAt,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <SafeAreaView style={styles.screen}>
+      <View
+        style={[
+          styles.bar,
+          pushed && styles.barWithBack,
+          !wide && styles.column,
+        ]}
+      >
+        {pushed && (
+          <IconButton
+            icon='arrow-back'
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={styles.titles}>
+          <Text
+            role='heading'
+            variant={pushed ? 'strong' : 'title'}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text
+              variant='subtext'
+              numberOfLines={1}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </View>
+      <OfflineBar updatedAt={updatedAt} />
+      {children}
+    </SafeAreaView>
+  )
+}

@@ -1,0 +1,11 @@
+import type { Series } from '@lmt/core/model/series'
+
+const WINNER_WAIT_MS = 90 * 60_000
+
+/** Whether nothing more will be learned of a match, so that it needs no polling. */
+export function isSettled({ status, games }: Series, now: number): boolean {
+  if (status === 'scheduled' || status === 'live') return false
+  return games.every(
+    (game) => game.winner !== null || now - game.updatedAt > WINNER_WAIT_MS,
+  )
+}

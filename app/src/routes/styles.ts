@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native'
+import { theme } from '../themes'
+
+export const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: theme.background },
+  tabLabel: { fontSize: 11, lineHeight: 13 },
+})
