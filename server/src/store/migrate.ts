@@ -1,0 +1,17 @@
+import { Migrator, type Migration } from 'kysely'
+import type { Database } from './database'
+import * as matches from './migrations/0001-matches'
+
+const MIGRATIONS: Record<string, Migration> = {
+  '0001-matches': matches,
+}
+
+/** Backends that start together take turns: the migrator holds a lock. */
+export async function migrate({ db, schema }: Database): Promise<void> {
+  const { error } = await new Migrator({
+    db,
+    migrationTableSchema: schema,
+    provider: { getMigrations: async () => MIGRATIONS },
+  }).migrateToLatest()
+  if (error) throw error
+}
