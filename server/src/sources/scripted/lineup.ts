@@ -1,6 +1,7 @@
 // The ten players and the draft that every scripted game starts with.
-import { ITEM_SLOTS, NO_HERO, NO_ITEM } from '@lmt/core/model/game'
+import { ITEM_SLOTS, MAP_CELLS, NO_ITEM } from '@lmt/core/model/game'
 import type { Side } from '@lmt/core/model/series'
+import { draftingPlayer } from '../draftingPlayer'
 import type { FramePlayer } from '../frames'
 
 export const PICKS: Record<Side, number[]> = {
@@ -18,37 +19,18 @@ const NAMES: Record<Side, string[]> = {
 }
 const POWER_TREADS = 63
 
-export function waitingPlayer(side: Side, slot: number): FramePlayer {
-  return {
+export const waitingPlayer = (side: Side, slot: number): FramePlayer =>
+  draftingPlayer({
     accountId: String((side === 'radiant' ? 101 : 106) + slot),
     name: NAMES[side][slot]!,
     slot,
-    heroId: NO_HERO,
-    level: 0,
-    kills: 0,
-    deaths: 0,
-    assists: 0,
-    lastHits: 0,
-    denies: 0,
-    gold: 0,
-    netWorth: 0,
-    gpm: 0,
-    xpm: 0,
-    x: null,
-    y: null,
-    respawnSec: 0,
-    ultimate: 'unlearned',
-    ultimateCooldownSec: 0,
-    items: Array<number>(ITEM_SLOTS).fill(NO_ITEM),
-    abilities: [],
-  }
-}
+  })
 
 /** Minute 10 of an even game. No two players have the same farm, so every sort has one answer. */
 export function playingPlayer(side: Side, slot: number): FramePlayer {
   const farm = 10 - 2 * slot - (side === 'radiant' ? 0 : 1)
   const fromBase = (cell: number): number =>
-    side === 'radiant' ? cell : 512 - cell
+    side === 'radiant' ? cell : MAP_CELLS - cell
   return {
     ...waitingPlayer(side, slot),
     heroId: PICKS[side][slot]!,
