@@ -1,4 +1,4 @@
-import type { AbilityRow } from '@lmt/core/catalogue/rows'
+import type { AbilityRow, TalentRow } from '@lmt/core/catalogue/rows'
 import { abilities, ability_ids, hero_abilities } from 'dotaconstants'
 
 interface SourceAbility {
@@ -12,11 +12,17 @@ interface SourceAbility {
 }
 
 const sourceAbilities: Record<string, SourceAbility> = abilities
-const sourceKits: Record<string, { abilities: (string | string[])[] }> =
-  hero_abilities
+const sourceKits: Record<
+  string,
+  {
+    abilities: (string | string[])[]
+    talents: { name: string; level: number }[]
+  }
+> = hero_abilities
 
 const ULTIMATE_SLOT = 5
 const BASIC_LEVELS = 4
+const TALENT = 'special_bonus_'
 const ATTRIBUTES = 'special_bonus_attributes'
 
 /** These rise with another of the hero's skills, and the source does not say so. */
@@ -97,7 +103,7 @@ export function abilityRows(): Record<number, AbilityRow> {
   const rows: Record<number, AbilityRow> = {}
   // Retired talents too: stored games outlive a patch.
   for (const [key, id] of idsByKey)
-    if (key.startsWith('special_bonus_') && nameOf(key))
+    if (key.startsWith(TALENT) && nameOf(key))
       rows[id] = [nameOf(key), 'talent']
   rows[abilityId(ATTRIBUTES)] = ['Attribute Bonus', 'attributes']
   for (const { basics, ultimates } of Object.keys(sourceKits).map(skillsOf)) {
@@ -111,3 +117,12 @@ export function abilityRows(): Record<number, AbilityRow> {
   }
   return rows
 }
+
+const TALENT_TIERS = [1, 2, 3, 4]
+
+export const talentRow = (heroKey: string): TalentRow =>
+  TALENT_TIERS.map((tier) =>
+    (sourceKits[heroKey]?.talents ?? [])
+      .filter(({ name, level }) => level === tier && name.startsWith(TALENT))
+      .map(({ name }) => abilityId(name)),
+  )

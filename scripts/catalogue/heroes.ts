@@ -1,6 +1,6 @@
-import type { HeroRow } from '@lmt/core/catalogue/rows'
+import type { HeroRow, TalentRow } from '@lmt/core/catalogue/rows'
 import { heroes } from 'dotaconstants'
-import { abilityId, skillsOf } from './abilities'
+import { abilityId, skillsOf, talentRow } from './abilities'
 
 const RENAMED: Record<string, string> = {
   'Ring Master': 'Ringmaster',
@@ -18,4 +18,9 @@ export const heroRows = (): Record<number, HeroRow> =>
       ]
       return [id, row]
     }),
+  )
+
+export const talentRows = (): Record<number, TalentRow> =>
+  Object.fromEntries(
+    Object.values(heroes).map(({ id, name }) => [id, talentRow(name)]),
   )

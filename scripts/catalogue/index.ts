@@ -3,7 +3,7 @@ import { patch } from 'dotaconstants'
 import { abilityRows } from './abilities'
 import { glyphsModule } from './glyphs'
 import { writeHeroIcons } from './heroIcons'
-import { heroRows } from './heroes'
+import { heroRows, talentRows } from './heroes'
 import { itemRows } from './items'
 import { mapsModule } from './maps'
 import {
@@ -25,6 +25,11 @@ const patchDates = Object.fromEntries(
 
 await Promise.all([
   write(CORE_FOLDER, 'heroes.ts', tableModule('heroRows', 'HeroRow', heroes)),
+  write(
+    CORE_FOLDER,
+    'talents.ts',
+    tableModule('talentRows', 'TalentRow', talentRows()),
+  ),
   write(CORE_FOLDER, 'items.ts', tableModule('itemRows', 'ItemRow', items)),
   write(
     CORE_FOLDER,

@@ -2,6 +2,8 @@
 
 export type HeroRow = [name: string, iconKey: string, skillIds: number[]]
 
+export type TalentRow = number[][]
+
 export type ItemKind =
   | 'basic'
   | 'upgrade'

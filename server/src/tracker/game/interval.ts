@@ -1,0 +1,34 @@
+import { BLANK_EVENT, type GameEvent } from '@lmt/core/model/game'
+
+/** Past this, what changed between two frames can no longer be given a time. */
+export const OUTAGE_SEC = 30
+
+/** The game time between the frame that we hold and the new one. */
+export interface Interval {
+  fromSec: number
+  toSec: number
+  lengthSec: number
+  /** False across an outage, and at first sight of a game that is past the horn. */
+  isWatched: boolean
+}
+
+export function intervalOf(heldSec: number | null, toSec: number): Interval {
+  const fromSec = Math.min(heldSec ?? 0, toSec)
+  const lengthSec = toSec - fromSec
+  return {
+    fromSec,
+    toSec,
+    lengthSec,
+    isWatched: heldSec === null ? toSec === 0 : lengthSec <= OUTAGE_SEC,
+  }
+}
+
+export const eventIn = (
+  { fromSec, toSec, isWatched }: Interval,
+  fields: Pick<GameEvent, 'type'> & Partial<GameEvent>,
+): GameEvent => ({
+  ...BLANK_EVENT,
+  atSec: toSec,
+  earliestSec: isWatched ? null : fromSec,
+  ...fields,
+})

@@ -1,0 +1,105 @@
+// Which frames to believe. Each test compares with what we hold, so none can refuse good frames for long.
+import {
+  BUILDING_KEYS,
+  buildingOf,
+  type BuildingKey,
+} from '@lmt/core/game/buildings'
+import { type GameDetail, type Player } from '@lmt/core/model/game'
+import { SIDES, type GameHeader } from '@lmt/core/model/series'
+import groupBy from 'lodash/groupBy'
+import sumBy from 'lodash/sumBy'
+import type { FramePlayer, Scoreboard } from '../../sources/frames'
+import { OUTAGE_SEC } from './interval'
+
+/** More than this do not fall within one poll. */
+const LAST_BUILDINGS = 3
+
+/** The source's four masks: towers and barracks, by side. */
+const MASKS = Object.values(
+  groupBy(
+    BUILDING_KEYS,
+    (key) => `${buildingOf(key).side} ${buildingOf(key).kind}`,
+  ),
+)
+
+export const standingOn = (board: Scoreboard): BuildingKey[] =>
+  SIDES.flatMap((side) => board[side].standing)
+
+const linesOn = (board: Scoreboard): FramePlayer[] =>
+  SIDES.flatMap((side) => board[side].players)
+
+export const hasBegun = (board: Scoreboard): boolean =>
+  board.clockSec > 0 || standingOn(board).length > 0
+
+export const isInPlay = ({
+  level,
+  netWorth,
+}: Pick<Player, 'level' | 'netWorth'>): boolean => level > 0 && netWorth !== 0
+
+/** A mask of 0 is real only at the end of a siege that we saw, or may have missed. */
+function hasZeroedMask(
+  board: Scoreboard,
+  fallen: BuildingKey[],
+  mayHaveMissed: boolean,
+): boolean {
+  const standing = standingOn(board)
+  const zeroed = MASKS.filter(
+    (mask) =>
+      !mask.some((key) => standing.includes(key)) &&
+      mask.filter((key) => !fallen.includes(key)).length > LAST_BUILDINGS,
+  )
+  const isOneSideLost =
+    new Set(zeroed.flat().map((key) => buildingOf(key).side)).size === 1
+  return zeroed.length > 0 && !(mayHaveMissed && isOneSideLost)
+}
+
+/**
+ * An older frame never has more last hits. One that has, with a clock that fits the minutes that we
+ * saw, shows that it was our own clock that a junk frame threw forward.
+ */
+function correctsOurClock(
+  board: Scoreboard,
+  { graph, players }: GameDetail,
+): boolean {
+  const laterMinutes = graph.filter(
+    ({ minute }) => minute * 60 > board.clockSec,
+  )
+  return (
+    board.clockSec > 0 &&
+    laterMinutes.length <= 1 &&
+    sumBy(linesOn(board), 'lastHits') > sumBy(players, 'lastHits')
+  )
+}
+
+const draftLength = (board: Scoreboard): number =>
+  sumBy(SIDES, (side) => board[side].picks.length + board[side].bans.length)
+
+function followsDraft(
+  board: Scoreboard | null,
+  { draft, players }: GameDetail,
+): boolean {
+  if (!board) return draft.length === 0 && players.length === 0
+  return draftLength(board) >= draft.length
+}
+
+export function isBelievable(
+  board: Scoreboard | null,
+  held: { header: GameHeader; detail: GameDetail } | null,
+): boolean {
+  const wasUnderWay =
+    held !== null && (held.header.clockSec > 0 || held.header.status === 'live')
+  if (!board || !hasBegun(board))
+    return !held || (!wasUnderWay && followsDraft(board, held.detail))
+  if (!held) return !hasZeroedMask(board, [], board.clockSec > 0)
+
+  const { header, detail } = held
+  const elapsedSec = Math.floor(board.clockSec) - header.clockSec
+  if (
+    elapsedSec < 0 &&
+    !(elapsedSec < -OUTAGE_SEC && correctsOurClock(board, detail))
+  )
+    return false
+  if (detail.players.some(isInPlay) && !linesOn(board).some(isInPlay))
+    return false
+  return !hasZeroedMask(board, detail.fallenBuildings, elapsedSec > OUTAGE_SEC)
+}
