@@ -1,9 +1,11 @@
 import { Migrator, type Migration } from 'kysely'
 import type { Database } from './database'
 import * as matches from './migrations/0001-matches'
+import * as alerts from './migrations/0002-alerts'
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001-matches': matches,
+  '0002-alerts': alerts,
 }
 
 /** Backends that start together take turns: the migrator holds a lock. */

@@ -6,8 +6,9 @@ interface TeamRow {
   tag: string
   region: string
   logo_source: string
-  /** `searchKey` of the name. */
+  /** `searchKey` of the name, and of the tag. */
   search_key: string
+  tag_key: string
 }
 
 interface LeagueRow {

@@ -7,7 +7,8 @@ const STATEMENTS = [
     tag text not null,
     region text not null,
     logo_source text not null,
-    search_key text not null
+    search_key text not null,
+    tag_key text not null
   )`,
   sql`create table leagues (
     id text primary key,
@@ -38,6 +39,7 @@ const STATEMENTS = [
   sql`create index matches_by_team_a on matches (team_a_id, scheduled_at)`,
   sql`create index matches_by_team_b on matches (team_b_id, scheduled_at)`,
   sql`create index matches_by_change on matches (changed_at)`,
+  sql`create index matches_to_prune on matches (changed_at) where has_rewind`,
   sql`create table games (
     id text primary key,
     match_id text not null references matches on delete cascade,
