@@ -54,6 +54,8 @@ export interface Schedule {
   league: LeagueInfo
   teams: TeamInfo[]
   nodes: ScheduleNode[]
+  /** Nodes that the reply held but that could not be read: they were not dropped. */
+  unreadableNodeIds?: string[]
 }
 
 export interface GameResult {
@@ -83,6 +85,8 @@ export interface MatchSource {
   team(teamId: string): Promise<TeamInfo | null>
   /** By account id. */
   proNames(): Promise<Map<string, string>>
+  /** Rejects every call under way, so that a stop does not wait for a slow reply. */
+  abandonCalls?(): void
   /** Past moments, oldest first, to play through before going live: games then start with a history. */
   backlog?(now: number): number[]
 }

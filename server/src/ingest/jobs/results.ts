@@ -1,0 +1,66 @@
+import sortBy from 'lodash/sortBy'
+import type { MatchSource } from '../../sources/source'
+import { awaitedGames } from '../../tracker/series/results'
+import { allMatches, trackResults } from '../../tracker/series/tracker'
+import { askEach, type Job } from './job'
+
+const CALLS_A_POLL = 8
+/** A result usually comes within a minute. After that, each wait is a poll longer. */
+const EAGER_TRIES = 12
+const LONGEST_WAIT_POLLS = 60
+/** For a game whose winner is known, and which lacks only its sides and kills. */
+const DETAIL_TRIES = 3
+
+export function resultsJob(source: MatchSource, pollMs: number): Job {
+  let asked = new Map<string, { tries: number; nextAt: number }>()
+  return {
+    name: 'results',
+    follows: 'schedules',
+    period: 1,
+    retry: 1,
+    async fetch(tracker, now) {
+      const awaited = allMatches(tracker)
+        .sort((a, b) => b.state.series.scheduledAt - a.state.series.scheduledAt)
+        .flatMap(awaitedGames)
+        .map((game) => ({
+          ...game,
+          ...(asked.get(game.gameId) ?? { tries: 0, nextAt: now }),
+        }))
+      asked = new Map(
+        awaited.map(({ gameId, tries, nextAt }) => [gameId, { tries, nextAt }]),
+      )
+      const due = sortBy(
+        awaited.filter(
+          ({ needsWinner, tries, nextAt }) =>
+            nextAt <= now && (needsWinner || tries < DETAIL_TRIES),
+        ),
+        [({ needsWinner }) => !needsWinner, 'tries'],
+      ).slice(0, CALLS_A_POLL)
+      if (due.length === 0) return null
+
+      const { answered, failure } = await askEach(due, ({ leagueId, gameId }) =>
+        source.result(leagueId, gameId, now),
+      )
+      const results = new Map(
+        answered.flatMap(([{ gameId }, result]) =>
+          result ? [[gameId, result]] : [],
+        ),
+      )
+      return {
+        failure,
+        step: (before, tick) => trackResults(before, results, tick),
+        onStored() {
+          for (const { gameId, needsWinner, tries } of due) {
+            const waitPolls = needsWinner
+              ? Math.min(tries - EAGER_TRIES, LONGEST_WAIT_POLLS)
+              : LONGEST_WAIT_POLLS
+            asked.set(gameId, {
+              tries: tries + 1,
+              nextAt: now + waitPolls * pollMs,
+            })
+          }
+        },
+      }
+    },
+  }
+}

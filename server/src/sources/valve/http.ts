@@ -1,0 +1,90 @@
+const MEGABYTE = 1024 * 1024
+/** The largest real reply, the league list, is about 2 MB. */
+const LARGEST_REPLY_BYTES = 32 * MEGABYTE
+const LONGEST_PAUSE_POLLS = 120
+
+export interface HostOptions {
+  baseUrl: string
+  /** Added to every call. No error quotes an address or a reply, so it cannot leak. */
+  key?: string
+  timeoutMs: number
+  pollMs: number
+}
+
+async function textOf(response: Response): Promise<string> {
+  const chunks: Uint8Array[] = []
+  let bytes = 0
+  for await (const chunk of response.body ?? []) {
+    bytes += chunk.length
+    if (bytes > LARGEST_REPLY_BYTES)
+      throw new Refusal(`sent more than ${LARGEST_REPLY_BYTES / MEGABYTE} MB`)
+    chunks.push(chunk)
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks))
+}
+
+/** A failure in our own words. */
+class Refusal extends Error {}
+
+function reasonFor(error: Error): string {
+  if (error instanceof Refusal) return error.message
+  const { code = error.name } = (error.cause ?? {}) as { code?: string }
+  return `could not be reached (${code})`
+}
+
+/** One of Valve's two hosts. */
+export class Host {
+  private readonly calls = new Set<AbortController>()
+  private pausedUntil = 0
+
+  constructor(private readonly options: HostOptions) {}
+
+  /** `route` is a path such as `IDOTA2League/GetLiveGames/v001`. */
+  async get(
+    route: string,
+    query: Record<string, string> = {},
+  ): Promise<string> {
+    const { baseUrl, key, timeoutMs } = this.options
+    const search = new URLSearchParams(
+      key === undefined ? query : { ...query, key },
+    )
+    const call = new AbortController()
+    const timer = setTimeout(
+      () =>
+        call.abort(new Refusal(`did not answer within ${timeoutMs / 1000} s`)),
+      timeoutMs,
+    )
+    this.calls.add(call)
+    try {
+      if (Date.now() < this.pausedUntil)
+        throw new Refusal('is rate limited (HTTP 429)')
+      const response = await fetch(`${baseUrl}/${route}?${search}`, {
+        signal: call.signal,
+      })
+      if (response.ok) return await textOf(response)
+      await response.body?.cancel()
+      throw this.refusalOf(response)
+    } catch (error) {
+      // eslint-disable-next-line preserve-caught-error -- a cause can hold the address, and so the key
+      throw new Error(`${route.split('/')[1]} ${reasonFor(error as Error)}`)
+    } finally {
+      clearTimeout(timer)
+      this.calls.delete(call)
+    }
+  }
+
+  abandonCalls(): void {
+    for (const call of this.calls) call.abort()
+  }
+
+  private refusalOf({ status, headers }: Response): Refusal {
+    const { key, pollMs } = this.options
+    if (key !== undefined && (status === 401 || status === 403))
+      return new Refusal(`rejected STEAM_API_KEY (HTTP ${status})`)
+    if (status !== 429) return new Refusal(`answered HTTP ${status}`)
+    const askedMs = Number(headers.get('Retry-After')) * 1000 || 0
+    this.pausedUntil =
+      Date.now() + Math.min(askedMs, LONGEST_PAUSE_POLLS * pollMs)
+    return new Refusal('is rate limited (HTTP 429)')
+  }
+}

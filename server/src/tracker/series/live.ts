@@ -1,0 +1,82 @@
+// What a good reply of the live feed does to one league's matches.
+import type { GameFrame } from '../../sources/frames'
+import { continueGame, endPlay, startGame, type LiveMoment } from './deliveries'
+import { compareGameIds } from './games'
+import { isLeftover, matchFor, teamsOf } from './joining'
+import { DATES, POLLS } from './limits'
+import {
+  blankMatch,
+  gameInPlay,
+  hasGame,
+  isOpen,
+  sameTeams,
+  watching,
+  type Match,
+  type Moment,
+} from './match'
+import { applyEach, withMatch } from './lists'
+
+/** Counts a reply that had nothing of this match, and gives up on what has been silent too long. */
+function waitFor(
+  before: Match,
+  inFeed: ReadonlySet<string>,
+  moment: Moment,
+): Match {
+  const { state, watch } = before
+  const playing = gameInPlay(before)
+  if (!isOpen(before) || (playing && inFeed.has(playing.id))) return before
+  const isScheduled = state.series.status === 'scheduled'
+  if (isScheduled && moment.now < state.series.scheduledAt) return before
+
+  const match = watching(before, {
+    absentPolls: watch.absentPolls + 1,
+    quietPolls: watch.quietPolls + 1,
+  })
+  const { absentPolls, quietPolls } = match.watch
+  const isSilent = isScheduled
+    ? quietPolls >= POLLS.overdue
+    : quietPolls >= POLLS.silence || moment.now - state.time > DATES.stale
+  if (isSilent) return endPlay(match, 'silence', moment)
+  return playing && absentPolls >= POLLS.absence
+    ? endPlay(match, null, moment)
+    : match
+}
+
+function deliver(
+  matches: Match[],
+  frame: GameFrame,
+  moment: LiveMoment,
+): Match[] {
+  const owner = matches.find((match) => hasGame(match, frame.id))
+  if (owner) return withMatch(matches, continueGame(owner, frame, moment))
+  const ofPair = matches.filter(({ notes }) =>
+    sameTeams(notes.teamIds, teamsOf(frame)),
+  )
+  if (isLeftover(frame, ofPair)) return matches
+
+  const joined =
+    matchFor(frame, matches, moment) ??
+    blankMatch(frame.leagueId, `game ${frame.id}`, moment.now)
+  const started = startGame(joined, frame, moment)
+  if (!started) return matches
+  const superseded = ofPair
+    .filter((match) => match.id !== joined.id && match.notes.games.length > 0)
+    .filter((match) => isOpen(match) || match.notes.closedBy === 'silence')
+    .map((match) => endPlay(match, 'rematch', moment))
+  return [...superseded, started].reduce(withMatch, matches)
+}
+
+/** `inFeed` has every game id in the reply, also those that could not be read. */
+export function trackFrames(
+  matches: Match[],
+  frames: GameFrame[],
+  inFeed: ReadonlySet<string>,
+  moment: LiveMoment,
+): Match[] {
+  return applyEach(
+    [...frames].sort((a, b) => compareGameIds(a.id, b.id)),
+    matches.map((match) => waitFor(match, inFeed, moment)),
+    (sofar, frame) => deliver(sofar, frame, moment),
+    moment,
+  )
+}
