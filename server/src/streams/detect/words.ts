@@ -20,5 +20,9 @@ const COMMAND_OR_MENTION = /(?<![\p{L}\p{N}!])![\p{L}\p{N}_]+|@\w+/gu
 export const nameWords = (name: string): string[] =>
   plainText(name).match(WORD) ?? []
 
+/** "vs" ends a word too, as in "OGvsSpirit". A name that holds it is joined up again. */
 export const titleWords = (title: string): string[] =>
-  plainText(title).replace(COMMAND_OR_MENTION, ' ').match(WORD) ?? []
+  plainText(title)
+    .replace(COMMAND_OR_MENTION, ' ')
+    .replaceAll('vs', ' vs ')
+    .match(WORD) ?? []

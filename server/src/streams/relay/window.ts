@@ -3,7 +3,7 @@ import { originError, type Download, type Location } from './origin'
 import { absolute, parsePlaylist } from './parse'
 
 /** An event playlist can hold a whole day. Listeners reload ours every two seconds. */
-const MOST_LIVE_SEGMENTS = 10
+const MOST_LIVE_SEGMENTS = 15
 /** Players still ask for segments that have just left our playlist. */
 export const REACHABLE_SEGMENTS = 40
 const EXTENSION = /\.(ts|aac|mp3|ac3|m4s|m4a|mp4)(?=$|\?)/
