@@ -1,0 +1,74 @@
+// The database narrows a search to its likeliest names, which are then ranked with more care.
+import { TIERS } from '@lmt/core/model/series'
+import { searchKey } from '@lmt/core/text/words'
+import { sql, type Expression, type SqlBool } from 'kysely'
+import type { LeagueInfo, TeamInfo } from '../../sources/source'
+import type { Db } from '../../store/database'
+import { leagueOfRow, teamOfRow } from '../../store/directory'
+import { termsOf } from './terms'
+
+const MOST_CANDIDATES = 150
+
+/** Terms hold only letters and digits, so none is a wildcard. Text with neither is sought as it is. */
+function holds(column: string, text: string): Expression<SqlBool> {
+  const patterns = termsOf(text).map((term) => `%${term}%`)
+  return patterns.length > 0
+    ? sql`${sql.ref(column)} like all(${patterns})`
+    : sql`strpos(name, ${text}) > 0`
+}
+
+/** `search` is all that was typed, of which `text` can be a part. */
+export async function teamCandidates(
+  db: Db,
+  text: string,
+  search = text,
+): Promise<TeamInfo[]> {
+  const key = searchKey(text)
+  const rows = await db
+    .selectFrom('teams')
+    .selectAll()
+    .where(({ or }) => or([holds('search_key', text), holds('tag_key', text)]))
+    .orderBy(
+      sql`case
+        when tag_key = ${key} or strpos(${searchKey(search)}, search_key) > 0 then 0
+        when tag_key ^@ ${key} or search_key ^@ ${key} or search_key ^@ ${`team${key}`} then 1
+        else 2 end`,
+    )
+    .orderBy(sql`octet_length(search_key)`)
+    .limit(MOST_CANDIDATES)
+    .execute()
+  return rows.map(teamOfRow)
+}
+
+export async function leagueCandidates(
+  db: Db,
+  text: string,
+): Promise<LeagueInfo[]> {
+  const rows = await db
+    .selectFrom('leagues')
+    .selectAll()
+    .where(holds('search_key', text))
+    .orderBy(sql`search_key = ${searchKey(text)}`, 'desc')
+    .orderBy(sql`array_position(${[...TIERS]}::text[], tier)`, 'desc')
+    .orderBy('starts_at', 'desc')
+    .limit(MOST_CANDIDATES)
+    .execute()
+  return rows.map(leagueOfRow)
+}
+
+/** By team id, the best tier of its latest matches as a place in TIERS: it tells a famous team from its namesakes. */
+export async function teamTiers(
+  db: Db,
+  teams: TeamInfo[],
+): Promise<Map<string, number>> {
+  const latestAs = (column: string): Expression<unknown> =>
+    sql`(select league_id from matches where ${sql.ref(column)} = team.id
+      order by scheduled_at desc limit 1)`
+  const { rows } = await sql<{ id: string; place: number }>`
+    select team.id, (
+      select coalesce(max(array_position(${[...TIERS]}::text[], tier)), 0) from leagues
+      where id in (${latestAs('team_a_id')}, ${latestAs('team_b_id')})
+    ) as place
+    from unnest(${teams.map(({ id }) => id)}::text[]) as team (id)`.execute(db)
+  return new Map(rows.map(({ id, place }) => [id, place]))
+}
