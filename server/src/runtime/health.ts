@@ -12,6 +12,7 @@ export const sourceHealthSchema = z.object({
 type SourceHealth = z.infer<typeof sourceHealthSchema>
 
 export class HealthRecord implements Health {
+  isLeader = false
   readonly sources: Record<string, SourceHealth> = {}
 
   succeeded(source: string): void {

@@ -1,11 +1,10 @@
 // Reading a match's past: the checkpoint before a moment, and the revisions from there.
-import { gameShape } from '@lmt/core/feed/format'
-import { decodeMessage, type Stretch } from '@lmt/core/feed/messages'
-import type { GameDetail } from '@lmt/core/model/game'
+import type { Stretch } from '@lmt/core/feed/messages'
 import type { MatchState } from '@lmt/core/model/match'
 import type { SelectQueryBuilder } from 'kysely'
 import type { Db } from './database'
-import { CHECKPOINT_EVERY, currentHeader } from './matchRows'
+import { currentGame } from './games'
+import { CHECKPOINT_EVERY } from './matchRows'
 import { unpackState } from './packed'
 import { foldRow } from './readMatches'
 import type { Tables } from './tables'
@@ -80,26 +79,9 @@ export async function readStateAtClock(
   const rows = await revisionsAfter(db, state).limit(CHECKPOINT_EVERY).execute()
   for (const row of rows) {
     const next = foldRow(state, row)
-    const header = currentHeader(next)
+    const header = currentGame(next)?.header
     if (header?.id !== gameId || header.clockSec > clockSec) break
     state = next
   }
   return state
-}
-
-export interface StoredGame {
-  matchId: string
-  /** Null while it is its match's current game, and when only its result is known. */
-  detail: GameDetail | null
-}
-
-export async function readGame(db: Db, id: string): Promise<StoredGame | null> {
-  const row = await db
-    .selectFrom('games')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst()
-  if (!row) return null
-  const detail = row.fold && decodeMessage(gameShape, row.fold)
-  return { matchId: row.match_id, detail }
 }

@@ -6,8 +6,8 @@ import {
 } from '@lmt/core/feed/format'
 import { encodeMessage } from '@lmt/core/feed/messages'
 import type { MatchState } from '@lmt/core/model/match'
-import type { GameHeader } from '@lmt/core/model/series'
 import type { MatchChange } from '../ingest/store'
+import { currentGame } from './games'
 import type { Tables } from './tables'
 
 /** Ten minutes of a running game. It bounds what a restart or a rewind has to fold. */
@@ -23,9 +23,6 @@ export interface MatchRows {
   replacedGames: Tables['games'][]
 }
 
-export const currentHeader = (state: MatchState): GameHeader | undefined =>
-  state.series.games.find(({ id }) => id === state.game?.id)
-
 export const isOver = ({ series }: MatchState): boolean =>
   series.status === 'finished' || series.status === 'cancelled'
 
@@ -35,8 +32,8 @@ const isCheckpoint = (before: MatchState, state: MatchState): boolean =>
   state.seq % CHECKPOINT_EVERY === 0 ||
   isOver(state) ||
   state.game?.id !== before.game?.id ||
-  (currentHeader(state)?.status === 'finished' &&
-    currentHeader(before)?.status !== 'finished')
+  (currentGame(state)?.header.status === 'finished' &&
+    currentGame(before)?.header.status !== 'finished')
 
 function matchRow({
   state,
@@ -84,7 +81,7 @@ export function rowsOf(
       rows.folds.push({
         ...key,
         game_id: state.game?.id ?? null,
-        clock_sec: currentHeader(state)?.clockSec ?? null,
+        clock_sec: currentGame(state)?.header.clockSec ?? null,
         state: encodeMessage(matchShape, state),
       })
     }

@@ -1,0 +1,57 @@
+import { setMaxListeners } from 'node:events'
+import { setTimeout as sleep } from 'node:timers/promises'
+import type { Logger } from 'pino'
+import type { Feature } from './context'
+import type { Foundation } from './openContext'
+
+const RESTART_MS = 1000
+
+/** Starts a job again if it fails, so that one feature's fault stops neither it nor the others. */
+async function supervise(
+  job: () => Promise<void> | undefined,
+  signal: AbortSignal,
+  log: Logger,
+): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      return await job()
+    } catch (err) {
+      if (!signal.aborted) log.error({ err }, 'A job failed, and will restart')
+      await sleep(RESTART_MS, undefined, { signal }).catch(() => {})
+    }
+  }
+}
+
+/** Runs the features' jobs, the leader's whenever this backend leads, until `stop` aborts. */
+export async function runJobs(
+  { database, store, health, context: { log } }: Foundation,
+  features: Feature[],
+  stop: AbortSignal,
+): Promise<void> {
+  async function runAll(
+    kind: 'serve' | 'lead',
+    signal: AbortSignal,
+  ): Promise<void> {
+    // Every loop of every feature listens to this one signal.
+    setMaxListeners(0, signal)
+    await Promise.all(
+      features.map((feature) =>
+        supervise(() => feature[kind]?.(signal), signal, log),
+      ),
+    )
+  }
+
+  async function lead(signal: AbortSignal): Promise<void> {
+    await store.beginTerm()
+    health.isLeader = true
+    log.debug('This backend now reads the sources')
+    await runAll('lead', signal)
+    health.isLeader = false
+  }
+
+  const member = { lead, catchUp: () => store.catchUp() }
+  await Promise.all([
+    runAll('serve', stop),
+    supervise(() => database.join(member, stop), stop, log),
+  ])
+}
