@@ -4,6 +4,7 @@ import once from 'lodash/once'
 import type { Logger } from 'pino'
 import { createAlerts } from './alerts'
 import { createApp } from './api/app'
+import { createBrowse } from './browse'
 import { createIngest } from './ingest'
 import { packagePath } from './paths'
 import type { Context, Feature } from './runtime/context'
@@ -50,6 +51,7 @@ function createFeatures(
     createIngest(context, { source, store: ingestStoreOf(store) }),
     createStreams(context),
     createAlerts(context),
+    createBrowse(context),
     createHousekeeping(foundation),
   ]
 }
