@@ -25,7 +25,7 @@ export async function playBacklog(
   )
   const [first = 0, last = 0] = [moments[0], moments.at(-1)]
   const pollMs = (last - first) / Math.max(1, moments.length - 1)
-  const jobs = createJobs(source, store, pollMs)
+  const jobs = createJobs({ source, store, pollMs, isCatchingUp: true })
 
   async function play(
     tracker: Tracker,

@@ -39,7 +39,7 @@ export function createIngest(
           await ledger.open()
           await playBacklog(source, ledger, options, signal)
           await runJobs(
-            createJobs(source, store, pollMs),
+            createJobs({ source, store, pollMs, isCatchingUp: false }),
             ledger,
             context,
             signal,

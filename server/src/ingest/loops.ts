@@ -4,18 +4,30 @@ import { repeat } from '../runtime/repeat'
 import type { Job } from './jobs/job'
 import type { Ledger } from './ledger'
 
+const NOT_STORED = 'A reply could not be stored'
+
+interface Runner {
+  run(): Promise<void>
+  /** Logs a failure once, however often it repeats. */
+  report(error: Error): void
+}
+
 function runner(
   job: Job,
   ledger: Ledger,
   { health, log }: Context,
   signal: AbortSignal,
-): { run(): Promise<void>; report(error: Error): void } {
+): Runner {
   let lastReason: string | null = null
   return {
     async run() {
       const news = await job.fetch(ledger.tracker, Date.now())
       if (!news || signal.aborted) return
-      await ledger.apply(news.step)
+      await ledger.apply(news.step).catch((error: Error) => {
+        if (lastReason !== NOT_STORED)
+          log.error({ err: error, source: job.name }, NOT_STORED)
+        throw new Error(NOT_STORED)
+      })
       news.onStored?.()
       if (news.failure) throw news.failure
       health.succeeded(job.name)

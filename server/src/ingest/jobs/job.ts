@@ -1,5 +1,16 @@
+import type { MatchSource } from '../../sources/source'
 import type { Tracker } from '../../tracker/series/tracker'
 import type { Step } from '../ledger'
+import type { IngestStore } from '../store'
+
+export interface JobOptions {
+  source: MatchSource
+  store: IngestStore<unknown>
+  /** The time between polls. */
+  pollMs: number
+  /** While the past is played through, whatever can wait for the present does. */
+  isCatchingUp: boolean
+}
 
 /** What a job has fetched, ready to be tracked. */
 export interface News {

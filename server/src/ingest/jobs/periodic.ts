@@ -1,15 +1,14 @@
 // The routes that are simply read whole, every period.
-import type { MatchSource } from '../../sources/source'
 import {
   trackLeagues,
   trackLinks,
   trackLive,
 } from '../../tracker/series/tracker'
-import type { Job } from './job'
+import type { Job, JobOptions } from './job'
 
 export const DAILY = 17_280
 
-export const liveGamesJob = (source: MatchSource): Job => ({
+export const liveGamesJob = ({ source }: JobOptions): Job => ({
   name: 'liveGames',
   period: 1,
   retry: 1,
@@ -19,7 +18,7 @@ export const liveGamesJob = (source: MatchSource): Job => ({
   },
 })
 
-export const seriesLinksJob = (source: MatchSource): Job => ({
+export const seriesLinksJob = ({ source }: JobOptions): Job => ({
   name: 'seriesLinks',
   period: 6,
   retry: 6,
@@ -29,7 +28,7 @@ export const seriesLinksJob = (source: MatchSource): Job => ({
   },
 })
 
-export const leaguesJob = (source: MatchSource): Job => ({
+export const leaguesJob = ({ source }: JobOptions): Job => ({
   name: 'leagues',
   period: 720,
   retry: 6,
@@ -39,7 +38,7 @@ export const leaguesJob = (source: MatchSource): Job => ({
   },
 })
 
-export const proNamesJob = (source: MatchSource): Job => ({
+export const proNamesJob = ({ source }: JobOptions): Job => ({
   name: 'proNames',
   period: DAILY,
   retry: 12,

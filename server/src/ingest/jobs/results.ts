@@ -1,17 +1,16 @@
 import sortBy from 'lodash/sortBy'
-import type { MatchSource } from '../../sources/source'
 import { awaitedGames } from '../../tracker/series/results'
 import { allMatches, trackResults } from '../../tracker/series/tracker'
-import { askEach, type Job } from './job'
+import { askEach, type Job, type JobOptions } from './job'
 
-const CALLS_A_POLL = 8
+const CALLS_A_POLL = 6
 /** A result usually comes within a minute. After that, each wait is a poll longer. */
 const EAGER_TRIES = 12
 const LONGEST_WAIT_POLLS = 60
 /** For a game whose winner is known, and which lacks only its sides and kills. */
 const DETAIL_TRIES = 3
 
-export function resultsJob(source: MatchSource, pollMs: number): Job {
+export function resultsJob({ source, pollMs, isCatchingUp }: JobOptions): Job {
   let asked = new Map<string, { tries: number; nextAt: number }>()
   return {
     name: 'results',
@@ -22,6 +21,7 @@ export function resultsJob(source: MatchSource, pollMs: number): Job {
       const awaited = allMatches(tracker)
         .sort((a, b) => b.state.series.scheduledAt - a.state.series.scheduledAt)
         .flatMap(awaitedGames)
+        .filter(({ wasInFeed }) => wasInFeed || !isCatchingUp)
         .map((game) => ({
           ...game,
           ...(asked.get(game.gameId) ?? { tries: 0, nextAt: now }),

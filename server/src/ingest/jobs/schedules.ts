@@ -1,12 +1,10 @@
 import chunk from 'lodash/chunk'
 import sortBy from 'lodash/sortBy'
-import type { MatchSource } from '../../sources/source'
 import { DATES } from '../../tracker/series/limits'
 import { isOpen, type Match } from '../../tracker/series/match'
 import { featuredIdIn, isActive } from '../../tracker/series/registry'
 import { trackSchedule, type Tracker } from '../../tracker/series/tracker'
-import type { IngestStore } from '../store'
-import { askEach, type Job } from './job'
+import { askEach, type Job, type JobOptions } from './job'
 
 const BUSY_POLLS = 12
 const QUIET_POLLS = 120
@@ -33,14 +31,14 @@ function periodsOf(
       list.some((match) => isBusy(match, now)) ? BUSY_POLLS : QUIET_POLLS,
     )
   const featuredId = featuredIdIn(registry, now)
-  return featuredId ? periods.set(featuredId, BUSY_POLLS) : periods
+  if (featuredId) periods.set(featuredId, BUSY_POLLS)
+  // When one call covers them all, the quiet ones cost nothing more.
+  if (periods.size <= LEAGUES_A_CALL)
+    for (const id of periods.keys()) periods.set(id, BUSY_POLLS)
+  return periods
 }
 
-export function schedulesJob(
-  source: MatchSource,
-  store: IngestStore<unknown>,
-  pollMs: number,
-): Job {
+export function schedulesJob({ source, store, pollMs }: JobOptions): Job {
   const askedAt = new Map<string, number>()
   // A league whose reply failed is asked for by itself, so that it cannot fail others again.
   const suspects = new Set<string>()

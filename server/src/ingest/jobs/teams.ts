@@ -1,7 +1,6 @@
 import sortBy from 'lodash/sortBy'
-import type { MatchSource } from '../../sources/source'
 import { allMatches, trackTeams } from '../../tracker/series/tracker'
-import { askEach, type Job } from './job'
+import { askEach, type Job, type JobOptions } from './job'
 import { DAILY } from './periodic'
 
 const CALLS_A_POLL = 8
@@ -9,7 +8,7 @@ const CALLS_A_POLL = 8
 const UNANSWERED_POLLS = 120
 
 /** Reads the page of each team that has a match in memory, those that are playing first. */
-export function teamsJob(source: MatchSource, pollMs: number): Job {
+export function teamsJob({ source, pollMs }: JobOptions): Job {
   const dueAt = new Map<string, number>()
   return {
     name: 'teams',

@@ -13,25 +13,35 @@ const LAST_FRAME_SEC = 10
 
 /**
  * The live feed runs up to 15 minutes behind the schedule. While it is still playing a game,
- * that game's result must wait. A game that only lingers in the feed holds nothing back.
+ * the node is cut back to before that game. A game that only lingers holds nothing back.
  */
-export function isAheadOfFeed(
+export function inStepWithFeed(
   node: ScheduleNode,
   match: Match,
   { now, pollMs }: Moment,
-): boolean {
+): ScheduleNode {
   const game = gameInPlay(match)
-  if (!game) return false
-  const listed = node.games.find(({ id }) => id === game.id)
-  if (!listed && !node.isCompleted) return false
+  const listed = node.games.find(({ id }) => id === game?.id)
+  if (!game || !listed) return node
   const { absentPolls, stalledPolls } = match.watch
   const isDelivered =
     absentPolls < POLLS.leftFeed &&
     now - game.updatedAt <= POLLS.freshDelivery * pollMs
-  const hasReachedItsEnd = listed?.durationSec
-    ? game.clockSec >= listed.durationSec - LAST_FRAME_SEC
-    : game.stillDeliveries >= PAUSED_AFTER_DELIVERIES
-  return isDelivered && !hasReachedItsEnd && stalledPolls < POLLS.absence
+  // A clock that stands still short of the end is more likely a pause.
+  const isAtItsEnd = game.clockSec >= listed.durationSec - LAST_FRAME_SEC
+  const lingers =
+    stalledPolls >= (isAtItsEnd ? PAUSED_AFTER_DELIVERIES : POLLS.absence)
+  if (!isDelivered || lingers) return node
+
+  const games = node.games.slice(0, node.games.indexOf(listed))
+  const winsOf = (teamId: string | null): number =>
+    games.filter((game) => game.winnerTeamId === teamId).length
+  return {
+    ...node,
+    games,
+    wins: [winsOf(node.teamIds[0]), winsOf(node.teamIds[1])],
+    isCompleted: false,
+  }
 }
 
 /** Until its result says which side was which, the first team stands as Radiant. */

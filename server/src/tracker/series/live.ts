@@ -47,12 +47,13 @@ function deliver(
   frame: GameFrame,
   moment: LiveMoment,
 ): Match[] {
-  const owner = matches.find((match) => hasGame(match, frame.id))
-  if (owner) return withMatch(matches, continueGame(owner, frame, moment))
   const ofPair = matches.filter(({ notes }) =>
     sameTeams(notes.teamIds, teamsOf(frame)),
   )
-  if (isLeftover(frame, ofPair)) return matches
+  const owner = ofPair.find((match) => hasGame(match, frame.id))
+  if (owner) return withMatch(matches, continueGame(owner, frame, moment))
+  const isOfOtherTeams = matches.some((match) => hasGame(match, frame.id))
+  if (isOfOtherTeams || isLeftover(frame, ofPair)) return matches
 
   const joined =
     matchFor(frame, matches, moment) ??

@@ -6,7 +6,7 @@ import type { ScheduleNode } from '../../sources/source'
 import { amend } from './amend'
 import { finished, gamesOf } from './games'
 import { DATES } from './limits'
-import { isAheadOfFeed, withListedGames } from './listedGames'
+import { inStepWithFeed, withListedGames } from './listedGames'
 import { isOpen, watching, type Match, type Moment, type Notes } from './match'
 
 export interface ScheduleMoment extends Moment {
@@ -44,10 +44,7 @@ function believed(
       (hasBegun(before) && !hasBegun(node)))
   )
     return before
-  const { wins = [0, 0], games = [] } = before ?? {}
-  const told = isAheadOfFeed(node, match, moment)
-    ? { ...node, wins, games, isCompleted: false }
-    : node
+  const told = inStepWithFeed(node, match, moment)
   if (!before) return told
   const { scheduledAt, startedAt } = before
   if (match.state.series.status === 'finished')
@@ -66,6 +63,7 @@ function closureAfter(
   now: number,
 ): Notes['closedBy'] {
   if (notes.closedBy === 'rematch') return 'rematch'
+  if (node.isCompleted) return null
   if (notes.beganAt !== null) {
     const isNews =
       playedIn(node) >
@@ -73,7 +71,7 @@ function closureAfter(
         state.series.scoreA + state.series.scoreB,
         notes.node ? playedIn(notes.node) : 0,
       )
-    return isNews ? null : notes.closedBy
+    return isNews || notes.closedBy === 'dropped' ? null : notes.closedBy
   }
   if (notes.node && hasBegun(node)) return null
   if (isOverdue(node, now)) return 'silence'

@@ -12,6 +12,7 @@ export interface AwaitedGame {
   gameId: string
   /** False when the winner is known, and the result would only add sides and kills. */
   needsWinner: boolean
+  wasInFeed: boolean
 }
 
 /** The games that have left the feed, or were never in it, and have no result yet. */
@@ -28,6 +29,7 @@ export function awaitedGames(match: Match): AwaitedGame[] {
       leagueId: notes.leagueId,
       gameId: id,
       needsWinner: header.winner === null,
+      wasInFeed: header.startedAt !== null,
     }))
 }
 
@@ -66,7 +68,11 @@ export function withResult(
   const conclude = (game: Game): Game =>
     finished({ ...game, result: result.winner ? 'scored' : 'unscored' }, time, {
       ...sidesOf(game.header, result, match),
-      clockSec: Math.max(game.header.clockSec, result.durationSec),
+      // The clock dates a game's stats, so a game that has them keeps its own.
+      clockSec:
+        game.header.startedAt === null
+          ? result.durationSec || game.header.clockSec
+          : game.header.clockSec,
       killsRadiant: result.kills?.radiant ?? game.header.killsRadiant,
       killsDire: result.kills?.dire ?? game.header.killsDire,
     })
