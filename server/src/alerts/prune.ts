@@ -1,9 +1,9 @@
-import { setImmediate as breathe } from 'node:timers/promises'
 import { sql, type RawBuilder } from 'kysely'
 import { ALERT_LIFETIME_MS } from './outbox/push'
 import type { AlertsDb } from './tables'
 
 const DAY_MS = 86_400_000
+/** The embedded database runs on the event loop, where polls are waiting. */
 const CHUNK_SIZE = 1000
 
 /** An outbox row stays this long, so that its match can't be announced again. */
@@ -26,7 +26,6 @@ export async function pruneAlerts(
         ))
       `.execute(db)
       deleted = Number(numAffectedRows)
-      await breathe()
     }
   }
 

@@ -1,6 +1,57 @@
+import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import { Card } from '../../components/ui/Card'
 import { Screen } from '../../components/ui/Screen'
+import { listContent } from '../../components/ui/Screen/styles'
+import { Text } from '../../components/ui/Text'
+import { useAccent } from '../../hooks/useAccent'
+import { styles } from './styles'
+
+const TOPICS = ['independent', 'data', 'privacy', 'stored', 'credits'] as const
 
 export function AboutScreen(): ReactNode {
-  return <Screen title='About' />
+  const { t } = useTranslation()
+  const { name, version } = Constants.expoConfig ?? {}
+  return (
+    <Screen
+      pushed
+      title={t('settings.about.title')}
+    >
+      <ScrollView contentContainerStyle={listContent}>
+        <Card>
+          <Text
+            variant='title'
+            color={useAccent()}
+          >
+            {name}
+          </Text>
+          <Text variant='subtext'>
+            {t('settings.about.version', { version })}
+          </Text>
+        </Card>
+        {TOPICS.map((topic) => (
+          <Card key={topic}>
+            <Text
+              role='heading'
+              variant='strong'
+            >
+              {t(`settings.about.${topic}.title`)}
+            </Text>
+            {t(`settings.about.${topic}.text`)
+              .split('\n')
+              .map((paragraph) => (
+                <Text
+                  key={paragraph}
+                  style={styles.paragraph}
+                >
+                  {paragraph}
+                </Text>
+              ))}
+          </Card>
+        ))}
+      </ScrollView>
+    </Screen>
+  )
 }

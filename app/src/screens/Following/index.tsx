@@ -1,6 +1,86 @@
+import { TARGET_TYPES } from '@lmt/core/model/follow'
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { SectionList, View } from 'react-native'
+import { FollowRow } from '../../components/items/FollowRow'
+import { Notice } from '../../components/ui/Notice'
 import { Screen } from '../../components/ui/Screen'
+import { listContent } from '../../components/ui/Screen/styles'
+import { Text } from '../../components/ui/Text'
+import { useFollows } from '../../hooks/useFollows'
+import { keyOf } from '../../services/follows/ledger'
+import { theme } from '../../themes'
+import { FollowWarnings } from './FollowWarnings'
+import { styles } from './styles'
 
 export function FollowingScreen(): ReactNode {
-  return <Screen title='Following' />
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { follows, storage, isPendingSync } = useFollows()
+
+  const sections = TARGET_TYPES.map((key) => ({
+    key,
+    data: follows.filter(({ targetType }) => targetType === key),
+  })).filter(({ data }) => data.length > 0)
+  const search = {
+    label: t('alerts.find'),
+    onPress: () => navigation.navigate('tabs', { screen: 'search' }),
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.following')}
+      actions={
+        isPendingSync && (
+          <Text
+            role='status'
+            variant='subtext'
+            color={theme.gold}
+            style={styles.note}
+          >
+            {t('alerts.pendingSync')}
+          </Text>
+        )
+      }
+    >
+      <SectionList
+        sections={sections}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <FollowRow follow={item} />}
+        renderSectionHeader={({ section }) => (
+          <View style={styles.section}>
+            <Text
+              bold
+              role='heading'
+              variant='subtext'
+            >
+              {t(`alerts.section.${section.key}`)}
+            </Text>
+            <Text
+              aria-hidden
+              variant='subtext'
+            >
+              {t('alerts.section.alerts')}
+            </Text>
+          </View>
+        )}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={FollowWarnings}
+        ListHeaderComponentStyle={styles.warnings}
+        ListEmptyComponent={
+          storage === 'loading' ? (
+            <Notice message={t('common.loading')} />
+          ) : (
+            <Notice
+              icon='star-border'
+              message={t('alerts.empty')}
+              action={search}
+            />
+          )
+        }
+        contentContainerStyle={listContent}
+      />
+    </Screen>
+  )
 }

@@ -1,4 +1,3 @@
-import { setImmediate as breathe } from 'node:timers/promises'
 import type { Series } from '@lmt/core/model/series'
 import { clearTokens } from '../installs/installs'
 import { NotTakenError, type Relay } from '../relays/relay'
@@ -32,8 +31,6 @@ export async function sendAlerts(
         .finally(() => calls.delete(call))
       calls.add(call)
       if (calls.size >= CALLS_AT_ONCE) await Promise.race(calls)
-      // The embedded database runs on the event loop, where polls are waiting.
-      await breathe()
     }
   } finally {
     await Promise.all(calls)

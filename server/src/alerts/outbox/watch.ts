@@ -45,8 +45,7 @@ export function watchOutbox(
           retryAt = Date.now() + error.retryAfterMs
         }
         health.failed('push', error.message)
-        // The message alone: a database error also holds its query's tokens.
-        log.warn({ reason: error.message }, 'Sending alerts failed')
+        log.warn({ err: error }, 'Sending alerts failed')
       },
     },
   )

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native'
+import { TOUCH } from '../../../themes'
+
+export const styles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+})

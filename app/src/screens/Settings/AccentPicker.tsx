@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { colors } from '../../colors'
+import { Icon } from '../../components/ui/Icon'
+import { Touchable } from '../../components/ui/Touchable'
+import { ACCENTS, theme, type Accent } from '../../themes'
+import { styles } from './styles'
+
+interface Props {
+  value: Accent
+  onChange(value: Accent): void
+}
+
+export function AccentPicker({ value, onChange }: Props): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <View
+      role='radiogroup'
+      aria-label={t('settings.accent.title')}
+      style={styles.swatches}
+    >
+      {ACCENTS.map((accent) => (
+        <Touchable
+          key={accent}
+          role='radio'
+          aria-label={t(`settings.accent.${accent}`)}
+          aria-checked={accent === value}
+          onPress={() => onChange(accent)}
+          style={styles.swatchTarget}
+        >
+          <View style={[styles.swatch, { backgroundColor: colors[accent] }]}>
+            {accent === value && (
+              <Icon
+                name='check'
+                color={theme.onColor}
+              />
+            )}
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  )
+}
