@@ -4,6 +4,7 @@ import { PHONE } from './e2e/support/screens'
 
 export default defineConfig({
   testDir: 'e2e',
+  tsconfig: 'e2e/support/tsconfig.paths.json',
   outputDir: 'test-results/browser',
   // Each test runs a backend and a browser: two cores' worth.
   workers: 1,

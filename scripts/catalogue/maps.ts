@@ -10,7 +10,8 @@ export async function mapsModule(): Promise<string> {
   return [
     `import type { MapFile } from '../../maps/mapFile'`,
     ...files.map(
-      (file, index) => `import map${index} from '../../maps/data/${file}'`,
+      (file, index) =>
+        `import map${index} from '../../maps/data/${file}' with { type: 'json' }`,
     ),
     'export const mapFiles: Record<string, MapFile> = {',
     ...files.map(

@@ -7,7 +7,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod'
-import { version } from '../../../package.json'
+import manifest from '../../../package.json' with { type: 'json' }
 import type { Feature } from '../runtime/context'
 import type { Foundation } from '../runtime/openContext'
 import { errorSender } from './errors'
@@ -51,7 +51,7 @@ export async function createApp(
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Live Match Tracker', version },
+      info: { title: 'Live Match Tracker', version: manifest.version },
     },
     transform: jsonSchemaTransform,
   })

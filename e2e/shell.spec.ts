@@ -1,0 +1,71 @@
+import { expect, test } from './support/fixtures'
+
+const MEGABYTE = 1_000_000
+
+test('the page is dark and titled before any script runs', async ({
+  page,
+  standIn,
+  allowError,
+}) => {
+  const site = await standIn()
+  allowError(/ERR_FAILED/)
+  await page.route('**/*.js', (route) => route.abort())
+  await site.open()
+
+  await expect(page).toHaveTitle('Live Match Tracker')
+  await expect(page.locator('body')).toHaveCSS(
+    'background-color',
+    'rgb(18, 18, 18)',
+  )
+})
+
+test('the first load is under 1 MB, and the next only revalidates', async ({
+  page,
+  source,
+  standIn,
+}) => {
+  source.addMatch().startGame()
+  const site = await standIn()
+  await site.waitForMatch()
+
+  async function filesDownloaded() {
+    await site.open()
+    await expect(page.getByText('Abyss Wardens').first()).toBeVisible()
+    await page.waitForLoadState('networkidle')
+    return page.evaluate(() =>
+      performance
+        .getEntries()
+        .filter((entry) => entry instanceof PerformanceResourceTiming)
+        .filter(
+          ({ initiatorType }) =>
+            !['fetch', 'xmlhttprequest'].includes(initiatorType),
+        )
+        .filter(
+          ({ transferSize, deliveryType }) =>
+            transferSize > 0 && deliveryType !== 'cache',
+        )
+        .map(({ name, transferSize }) => ({ name, transferSize })),
+    )
+  }
+
+  const first = await filesDownloaded()
+  expect(first.map(({ name }) => name).join()).toMatch(/\.js.*\.ttf/)
+  expect(first.reduce((sum, file) => sum + file.transferSize, 0)).toBeLessThan(
+    MEGABYTE,
+  )
+  await page.goto('about:blank')
+  expect(await filesDownloaded()).toEqual([])
+})
+
+test('the demo lists a live match', async ({ page, demo }) => {
+  const site = await demo()
+  const { teamA } = await site.waitForMatch()
+  await site.open()
+  await expect(page.getByText(teamA!.name).first()).toBeVisible()
+})
+
+test('a real game is listed', async ({ page, feedPlayer }) => {
+  const site = await feedPlayer({ game: 8944752572, clock: 600 })
+  await site.open()
+  await expect(page.getByText('Team Liquid').first()).toBeVisible()
+})
