@@ -35,6 +35,7 @@ const STATEMENTS = [
     has_rewind boolean not null default true
   )`,
   sql`create index matches_by_status on matches (status, scheduled_at, id)`,
+  sql`create index matches_by_start on matches (scheduled_at, id)`,
   sql`create index matches_by_league on matches (league_id, scheduled_at)`,
   sql`create index matches_by_team_a on matches (team_a_id, scheduled_at)`,
   sql`create index matches_by_team_b on matches (team_b_id, scheduled_at)`,

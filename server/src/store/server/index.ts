@@ -41,7 +41,7 @@ export async function openServer(
     dialect: new PostgresDialect({
       pool,
       async onCreateConnection(connection) {
-        const path = sql`set search_path = ${sql.id(schema)}, public`
+        const path = sql`set search_path = ${sql.id(schema)}`
         await connection.executeQuery(path.compile(db))
       },
     }),
