@@ -164,6 +164,7 @@ export const gameShape = record<GameDetail>({
       order: counterOrNull,
     }),
   ),
+  draftStepsSeen: counter,
   firstToDraft: sideOrNull,
   id: text,
   mapVersion: text,

@@ -126,6 +126,8 @@ export interface GameDetail {
   draft: DraftStep[]
   /** The side that opened a Captains Mode draft, where that is known. */
   firstToDraft: Side | null
+  /** How many steps, from the first, were seen in their order. Any later order is worked out from the mode. */
+  draftStepsSeen: number
   /** Radiant first, then by slot. */
   players: Player[]
   fallenBuildings: BuildingKey[]

@@ -19,7 +19,6 @@ function buildingName(key: BuildingKey): string {
 
 export function logText({
   type,
-  side,
   heroId,
   victimHeroId,
   itemId,
@@ -36,7 +35,9 @@ export function logText({
     return `${heroName(heroId)} bought ${itemName(itemId)}`
   if (type === 'buyback') return `${heroName(heroId)} bought back`
   if (type === 'roshan')
-    return side ? `${SIDE_NAMES[side]} killed Roshan` : 'Roshan was killed'
+    return heroId === null
+      ? 'Roshan was killed'
+      : `Roshan was killed, and ${heroName(heroId)} took the Aegis`
   return heroId === null
     ? `${heroName(victimHeroId)} died`
     : `${heroName(heroId)} killed ${heroName(victimHeroId)}`

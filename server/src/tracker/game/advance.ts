@@ -7,11 +7,11 @@ import type { GameDetail } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import type { GameFrame, Scoreboard } from '../../sources/frames'
 import { advanceDraft } from './draft'
-import { advanceEvents } from './events'
+import { withEvents } from './events'
 import { intervalOf } from './interval'
 import { advanceGraph } from './minutes'
 import { advancePlayers } from './players'
-import { hasBegun, isBelievable, standingOn } from './trust'
+import { hasBegun, isBelievable, isInPlay, standingOn } from './trust'
 
 export interface TrackedGame {
   header: GameHeader
@@ -26,7 +26,7 @@ interface GameContext {
   proNames: ReadonlyMap<string, string>
 }
 
-/** `heldSec` is null at first sight, when whatever has happened so far has no time and is not logged. */
+/** `heldSec` is null at first sight. */
 function advanceDetail(
   was: GameDetail,
   heldSec: number | null,
@@ -52,7 +52,10 @@ function advanceDetail(
     graph:
       players.length > 0 ? advanceGraph(was, players, interval) : was.graph,
   }
-  return heldSec === null ? is : { ...is, ...advanceEvents(was, is, interval) }
+  // Neither at first sight nor after an outage since the draft is there anything to compare with.
+  return interval.isWatched || was.players.some(isInPlay)
+    ? withEvents(was, is, interval)
+    : is
 }
 
 /** Pure, with no memory but the fold. Null when the frame is junk or older, and so changes nothing. */

@@ -7,7 +7,7 @@ import { NO_HERO, type DraftStep, type GameDetail } from '@lmt/core/model/game'
 import { SIDES, type Side } from '@lmt/core/model/series'
 import type { Scoreboard } from '../../sources/frames'
 
-type Draft = Pick<GameDetail, 'draft' | 'firstToDraft'>
+type Draft = Pick<GameDetail, 'draft' | 'firstToDraft' | 'draftStepsSeen'>
 
 const sameTurn = (a: DraftTurn, b: DraftTurn): boolean =>
   a.side === b.side && a.isPick === b.isPick
@@ -47,17 +47,16 @@ function inCaptainsMode(steps: DraftStep[], first: Side): DraftStep[] | null {
 }
 
 /** In any mode, steps that arrive from one list at a time show their own order. */
-function asSeen(held: DraftStep[], added: DraftStep[]): DraftStep[] {
-  const isKnown =
-    held.every(({ order }) => order !== null) &&
+function stepsSeen(
+  { draft, draftStepsSeen }: Draft,
+  added: DraftStep[],
+  isDrafting: boolean,
+): number {
+  const isSeen =
+    (isDrafting || draft.length > 0) &&
+    draftStepsSeen === draft.length &&
     added.every((step) => sameTurn(step, added[0] ?? step))
-  return [
-    ...held,
-    ...added.map((step, index) => ({
-      ...step,
-      order: isKnown ? held.length + index : null,
-    })),
-  ]
+  return draftStepsSeen + (isSeen ? added.length : 0)
 }
 
 function withSteps(
@@ -65,21 +64,41 @@ function withSteps(
   added: DraftStep[],
   isDrafting: boolean,
 ): Draft {
+  const draftStepsSeen = stepsSeen(held, added, isDrafting)
+  const seen = [...held.draft, ...added].map((step, order) => ({
+    ...step,
+    order: order < draftStepsSeen ? order : null,
+  }))
   // A finished draft reads the same whoever began, so only one under way tells who did.
   const candidates = held.firstToDraft
     ? [held.firstToDraft]
     : isDrafting
       ? SIDES
       : []
-  const readings = candidates.flatMap((firstToDraft) => {
-    const draft = inCaptainsMode([...held.draft, ...added], firstToDraft)
+  const [reading, rival] = candidates.flatMap((firstToDraft) => {
+    const draft = inCaptainsMode(seen, firstToDraft)
     return draft ? { draft, firstToDraft } : []
   })
-  if (readings[0] && readings.length === 1) return readings[0]
-  const wasWatched = isDrafting || held.draft.length > 0
   return {
-    draft: wasWatched ? asSeen(held.draft, added) : added,
-    firstToDraft: null,
+    draftStepsSeen,
+    ...(reading && !rival ? reading : { draft: seen, firstToDraft: null }),
+  }
+}
+
+/** A list that is no shorter than ours and lacks one of our steps shows that a junk frame added it. */
+function upToRefuted(held: Draft, listed: DraftStep[]): Draft {
+  const count = (steps: DraftStep[], turn: DraftTurn): number =>
+    steps.filter((step) => sameTurn(step, turn)).length
+  const end = held.draft.findIndex(
+    (step) =>
+      !listed.some((other) => sameStep(other, step)) &&
+      count(listed, step) >= count(held.draft, step),
+  )
+  if (end < 0) return held
+  return {
+    draft: held.draft.slice(0, end),
+    firstToDraft: end > 0 ? held.firstToDraft : null,
+    draftStepsSeen: Math.min(held.draftStepsSeen, end),
   }
 }
 
@@ -96,23 +115,28 @@ function unlistedPicks(board: Scoreboard, draft: DraftStep[]): DraftStep[] {
   })
 }
 
-/** The draft only grows: a frame that lacks its lists takes nothing away. */
+function withUnlistedPicks(held: Draft, board: Scoreboard): Draft {
+  const picks = unlistedPicks(board, held.draft)
+  if (picks.length === 0) return held
+  // A side's one missing pick is its last. Of several, the order is not known.
+  const areLastPicks =
+    new Set(picks.map(({ side }) => side)).size === picks.length
+  return areLastPicks
+    ? withSteps(held, picks, false)
+    : { ...held, draft: [...held.draft, ...picks] }
+}
+
+/** A frame that lacks its lists takes nothing away. */
 export function advanceDraft(
-  held: Draft,
+  { draft, firstToDraft, draftStepsSeen }: Draft,
   board: Scoreboard,
   isDrafting: boolean,
 ): Draft {
-  const added = listedSteps(board).filter(
+  const listed = listedSteps(board)
+  const held = upToRefuted({ draft, firstToDraft, draftStepsSeen }, listed)
+  const added = listed.filter(
     (step) => !held.draft.some((known) => sameStep(known, step)),
   )
-  const listed = added.length > 0 ? withSteps(held, added, isDrafting) : held
-  const unlisted = isDrafting ? [] : unlistedPicks(board, listed.draft)
-  // A side's one missing pick is its last. Of several, the order is not known.
-  const areLastPicks =
-    new Set(unlisted.map(({ side }) => side)).size === unlisted.length
-  const { draft, firstToDraft } =
-    unlisted.length > 0 && areLastPicks && listed.firstToDraft
-      ? withSteps(listed, unlisted, false)
-      : { ...listed, draft: [...listed.draft, ...unlisted] }
-  return { draft, firstToDraft }
+  const next = added.length > 0 ? withSteps(held, added, isDrafting) : held
+  return isDrafting ? next : withUnlistedPicks(next, board)
 }

@@ -1,22 +1,21 @@
 import { netWorthDiff } from '@lmt/core/game/economy'
 import type { GameDetail } from '@lmt/core/model/game'
+import { changesOf } from './changes'
 import { isBorneOut, withoutRefuted } from './corrections'
-import { killEvents, type Change } from './deaths'
+import { killEvents } from './deaths'
 import { advanceFights } from './fights'
 import { eventIn, type Interval } from './interval'
+import { advanceKdaMarks } from './kdaMarks'
 import { buildingEvents, creditRoshan, roshanEvents } from './objectives'
-import { sameHero } from './players'
 
-/** The log of `was`, with what it takes to get from there to `is`. */
-export function advanceEvents(
+/** `is`, with the events and K/D/A marks that it takes to get there from `was`. */
+export function withEvents(
   was: GameDetail,
   is: GameDetail,
   interval: Interval,
-): Pick<GameDetail, 'events' | 'leadBeforeDeaths'> {
-  const changes = is.players.flatMap((player): Change[] => {
-    const held = was.players.find((other) => sameHero(other, player))
-    return held ? [{ was: held, is: player }] : []
-  })
+): GameDetail {
+  const changes = changesOf(was.players, is.players)
+  const kills = killEvents(changes, interval)
   const buybacks = changes
     .filter(
       (change) => change.is.boughtBackAtSec !== change.was.boughtBackAtSec,
@@ -26,24 +25,29 @@ export function advanceEvents(
     )
 
   const events = withoutRefuted(was.events, is, interval.toSec)
-  let newKills = 0
   for (const event of [
-    ...killEvents(changes, interval),
+    ...kills,
     ...buybacks,
     ...buildingEvents(was, is, interval),
     ...roshanEvents(was, is, interval),
-  ]) {
-    if (!isBorneOut(event, events, is)) continue
-    events.push(event)
-    if (event.type === 'kill') newKills++
-  }
+  ])
+    if (isBorneOut(event, events, is)) events.push(event)
 
-  return advanceFights(
-    {
-      events: creditRoshan(events, was, is, interval),
-      leadBeforeDeaths: was.leadBeforeDeaths,
-    },
-    newKills,
-    { before: netWorthDiff(was.players), now: netWorthDiff(is.players) },
-  )
+  return {
+    ...is,
+    ...advanceFights(
+      {
+        events: creditRoshan(events, was, is, interval),
+        leadBeforeDeaths: was.leadBeforeDeaths,
+      },
+      kills.filter((kill) => events.includes(kill)).length,
+      { before: netWorthDiff(was.players), now: netWorthDiff(is.players) },
+    ),
+    players: is.players.map((player) => {
+      const change = changes.find((other) => other.is === player)
+      return change
+        ? { ...player, kdaMarks: advanceKdaMarks(change, kills, interval) }
+        : player
+    }),
+  }
 }

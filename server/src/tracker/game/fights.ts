@@ -7,8 +7,7 @@ import type { Side } from '@lmt/core/model/series'
 import sumBy from 'lodash/sumBy'
 
 const FIGHT_DEATHS = 3
-/** The usual 15 s, and some slack, since a death is timed only to the poll that shows it. */
-const FIGHT_GAP_SEC = 17
+const FIGHT_GAP_SEC = 15
 
 type Fights = Pick<GameDetail, 'events' | 'leadBeforeDeaths'>
 

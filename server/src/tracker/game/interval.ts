@@ -8,7 +8,7 @@ export interface Interval {
   fromSec: number
   toSec: number
   lengthSec: number
-  /** False across an outage, and at first sight of a game that is past the horn. */
+  /** False across an outage, and at first sight. */
   isWatched: boolean
 }
 
@@ -19,7 +19,7 @@ export function intervalOf(heldSec: number | null, toSec: number): Interval {
     fromSec,
     toSec,
     lengthSec,
-    isWatched: heldSec === null ? toSec === 0 : lengthSec <= OUTAGE_SEC,
+    isWatched: heldSec !== null && lengthSec <= OUTAGE_SEC,
   }
 }
 

@@ -4,7 +4,7 @@ import {
   buildingOf,
   type BuildingKey,
 } from '@lmt/core/game/buildings'
-import { type GameDetail, type Player } from '@lmt/core/model/game'
+import type { GameDetail, Player } from '@lmt/core/model/game'
 import { SIDES, type GameHeader } from '@lmt/core/model/series'
 import groupBy from 'lodash/groupBy'
 import sumBy from 'lodash/sumBy'
@@ -87,7 +87,8 @@ export function isBelievable(
   held: { header: GameHeader; detail: GameDetail } | null,
 ): boolean {
   const wasUnderWay =
-    held !== null && (held.header.clockSec > 0 || held.header.status === 'live')
+    held !== null &&
+    (held.header.clockSec > 0 || held.detail.players.some(isInPlay))
   if (!board || !hasBegun(board))
     return !held || (!wasUnderWay && followsDraft(board, held.detail))
   if (!held) return !hasZeroedMask(board, [], board.clockSec > 0)
