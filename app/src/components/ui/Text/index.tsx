@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react'
 import { Text as NativeText, type TextProps } from 'react-native'
+import { DENSE_SCALE } from './scale'
 import { styles, variants } from './styles'
-
-/** Text in a table or on a chart grows only this far with the system's text size. */
-const DENSE_SCALE = 1.2
 
 interface Props extends TextProps {
   variant?: keyof typeof variants

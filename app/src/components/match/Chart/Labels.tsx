@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { minuteTicks } from '../../../functions/chart'
+import { useFormat } from '../../../hooks/useFormat'
+import type { TeamNames } from '../../../hooks/useTeamNames'
+import { theme } from '../../../themes'
+import { Text } from '../../ui/Text'
+import type { Plot } from './plot'
+import { styles } from './styles'
+
+const HALF_LINE = 7
+const GAP_LABEL_FROM = 56
+
+interface Props {
+  plot: Plot
+  gaps: { fromSec: number; toSec: number }[]
+  teams: TeamNames | undefined
+}
+
+export function Labels({ plot, gaps, teams }: Props): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const { limit, x, y } = plot
+  const thousands =
+    limit % 1000 === 0 ? `${limit / 1000}k` : format.compact(limit)
+  const levels = teams
+    ? { [`+${thousands}`]: limit, '0': 0, [`−${thousands}`]: -limit }
+    : { [thousands]: limit, '0': 0 }
+  return (
+    <>
+      {Object.entries(levels).map(([text, value]) => (
+        <Text
+          key={Math.sign(value)}
+          dense
+          variant='caption'
+          style={[styles.label, { top: y(value) - HALF_LINE }]}
+        >
+          {text}
+        </Text>
+      ))}
+      {minuteTicks(plot.spanSec).map((minute) => (
+        <Text
+          key={minute}
+          dense
+          variant='caption'
+          style={[
+            styles.label,
+            styles.minute,
+            { left: x(minute * 60) - 20, top: plot.bottom + HALF_LINE },
+          ]}
+        >
+          {minute}′
+        </Text>
+      ))}
+      {teams && (
+        <>
+          <Text
+            bold
+            dense
+            variant='caption'
+            color={theme.radiant}
+            style={[styles.label, { left: plot.left + 4, top: plot.top + 3 }]}
+          >
+            {teams.radiant.short}
+          </Text>
+          <Text
+            bold
+            dense
+            variant='caption'
+            color={theme.dire}
+            style={[
+              styles.label,
+              { left: plot.left + 4, top: plot.bottom - 2 * HALF_LINE - 3 },
+            ]}
+          >
+            {teams.dire.short}
+          </Text>
+        </>
+      )}
+      {gaps.map(({ fromSec, toSec }) => {
+        const width = x(toSec) - x(fromSec)
+        return (
+          width >= GAP_LABEL_FROM && (
+            <Text
+              key={fromSec}
+              dense
+              variant='caption'
+              style={[
+                styles.label,
+                styles.centred,
+                {
+                  left: x(fromSec),
+                  width,
+                  top: (plot.top + plot.bottom) / 2 - 3 * HALF_LINE,
+                },
+              ]}
+            >
+              {t('match.graphs.noData')}
+            </Text>
+          )
+        )
+      })}
+    </>
+  )
+}

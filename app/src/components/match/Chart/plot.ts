@@ -1,0 +1,59 @@
+import { axisLimit, type ChartPoint } from '../../../functions/chart'
+
+const MARGIN = { left: 34, right: 6, top: 10, bottom: 22 }
+const SHORTEST_SPAN_SEC = 300
+
+/** Where a chart's clock and values fall, in points. */
+export interface Plot {
+  left: number
+  right: number
+  top: number
+  bottom: number
+  limit: number
+  spanSec: number
+  x(atSec: number): number
+  y(value: number): number
+}
+
+export function plotOf(
+  points: ChartPoint[],
+  width: number,
+  height: number,
+  isTwoSided: boolean,
+): Plot {
+  const { left, top } = MARGIN
+  const right = width - MARGIN.right
+  const bottom = height - MARGIN.bottom
+  const limit = axisLimit(points)
+  const lowest = isTwoSided ? -limit : 0
+  const spanSec = Math.max(points.at(-1)?.atSec ?? 0, SHORTEST_SPAN_SEC)
+  const round = (value: number): number => Math.round(value * 10) / 10
+  return {
+    left,
+    right,
+    top,
+    bottom,
+    limit,
+    spanSec,
+    x: (atSec) => round(left + (atSec / spanSec) * (right - left)),
+    y: (value) =>
+      round(bottom - ((value - lowest) / (limit - lowest)) * (bottom - top)),
+  }
+}
+
+/** A run of one point is a line of no length, which a round cap draws as a dot. */
+export const linePath = (runs: ChartPoint[][], { x, y }: Plot): string =>
+  runs
+    .map(
+      (run) =>
+        `M${run.map(({ atSec, value }) => `${x(atSec)} ${y(value)}`).join('L')}h0`,
+    )
+    .join('')
+
+export const areaPath = (runs: ChartPoint[][], plot: Plot): string =>
+  runs
+    .map(
+      (run) =>
+        `${linePath([run], plot)}V${plot.y(0)}H${plot.x(run[0]?.atSec ?? 0)}z`,
+    )
+    .join('')

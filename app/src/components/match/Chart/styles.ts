@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native'
+import { GAP, PADDING } from '../../../themes'
+
+export const HEADING_HEIGHT = 22
+
+export const styles = StyleSheet.create({
+  card: { paddingHorizontal: PADDING, paddingVertical: GAP, gap: 0 },
+  heading: {
+    height: HEADING_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+  },
+  title: { flex: 1 },
+  label: { position: 'absolute', pointerEvents: 'none' },
+  minute: { width: 40, textAlign: 'center' },
+  centred: { textAlign: 'center' },
+})

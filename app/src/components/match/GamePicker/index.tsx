@@ -1,0 +1,75 @@
+import type { Series } from '@lmt/core/model/series'
+import range from 'lodash/range'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useAccent } from '../../../hooks/useAccent'
+import { theme } from '../../../themes'
+import { Text } from '../../ui/Text'
+import { Touchable } from '../../ui/Touchable'
+import { styles } from './styles'
+
+const ROOMY_GAMES = 3
+
+interface Props {
+  series: Series
+  chosen: number | undefined
+  onPick(number: number): void
+}
+
+/** Only the games that have begun, so that it never gives away how long the series ran. */
+export function GamePicker({
+  series: { games, scoreA, scoreB },
+  chosen,
+  onPick,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const accent = useAccent()
+  const total =
+    games.length > 0
+      ? Math.max(scoreA + scoreB, ...games.map(({ number }) => number))
+      : 0
+  return (
+    <View
+      role='radiogroup'
+      style={styles.picker}
+    >
+      {range(1, total + 1, 1).map((number) => {
+        const hasStats = games.some(
+          (game) => game.number === number && game.startedAt !== null,
+        )
+        const isChosen = number === chosen
+        return (
+          <Touchable
+            key={number}
+            role='radio'
+            aria-checked={isChosen}
+            aria-label={t(hasStats ? 'common.game' : 'match.gameWithoutStats', {
+              number,
+            })}
+            onPress={() => onPick(number)}
+            style={styles.target}
+          >
+            <View
+              style={[
+                styles.pill,
+                total > ROOMY_GAMES && styles.narrow,
+                isChosen && { backgroundColor: accent },
+              ]}
+            >
+              <Text
+                bold
+                dense
+                variant='subtext'
+                color={isChosen ? theme.onColor : theme.figure}
+                style={!hasStats && styles.withoutStats}
+              >
+                {t('match.gameShort', { number })}
+              </Text>
+            </View>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}

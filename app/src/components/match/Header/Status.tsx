@@ -1,0 +1,85 @@
+import { formatClock } from '@lmt/core/game/clock'
+import type { GameHeader, Series } from '@lmt/core/model/series'
+import { gameHeaderView } from '@lmt/core/views/match'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { matchPhase, phaseColor } from '../../../functions/matchPhase'
+import { useAccent } from '../../../hooks/useAccent'
+import { useFormat } from '../../../hooks/useFormat'
+import { useMomentTime } from '../../../hooks/useMoment'
+import { useTickingClock } from '../../../hooks/useTickingClock'
+import { theme } from '../../../themes'
+import { Tag } from '../../ui/Tag'
+import { Text } from '../../ui/Text'
+import { styles } from './styles'
+
+export interface StatusProps {
+  series: Series
+  game: GameHeader | undefined
+  /** Said in place of "Live", which the screen then is not. */
+  behind: 'replay' | 'synced' | null
+}
+
+function Clock({ game }: { game: GameHeader }): ReactNode {
+  return (
+    <Text
+      dense
+      role='timer'
+      variant='subtext'
+      color={theme.figure}
+    >
+      {formatClock(useTickingClock(game))}
+    </Text>
+  )
+}
+
+export function Status({ series, game, behind }: StatusProps): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const accent = useAccent()
+  const time = useMomentTime(series.status === 'live')
+  const latest = series.games.at(-1)
+  const phase =
+    game === latest
+      ? matchPhase(
+          series.status,
+          latest && gameHeaderView(series.id, latest),
+          time,
+        )
+      : 'finished'
+  if (phase === 'scheduled') {
+    return (
+      <Text
+        dense
+        variant='subtext'
+        color={theme.figure}
+      >
+        {format.day(series.scheduledAt)} · {format.time(series.scheduledAt)}
+      </Text>
+    )
+  }
+  const hasClock =
+    game && phase !== 'between' && (game.status === 'live' || game.clockSec > 0)
+  return (
+    <View style={styles.status}>
+      {hasClock && (
+        <Clock
+          key={game.id}
+          game={game}
+        />
+      )}
+      {behind && phase === 'live' ? (
+        <Tag
+          label={t(`match.header.${behind}`)}
+          color={accent}
+        />
+      ) : (
+        <Tag
+          label={t(`common.phase.${phase}`)}
+          color={phaseColor(phase)}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,100 @@
+import type { Contender } from '@lmt/core/game/sides'
+import type { BestOf, GameHeader, Side } from '@lmt/core/model/series'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useFormat } from '../../../hooks/useFormat'
+import { theme } from '../../../themes'
+import { SeriesPips } from '../../generic/SeriesPips'
+import { TeamLogo } from '../../generic/TeamLogo'
+import { Tag } from '../../ui/Tag'
+import { Text } from '../../ui/Text'
+import { Touchable } from '../../ui/Touchable'
+import { styles } from './styles'
+
+interface Props extends Contender {
+  side: Side
+  bestOf: BestOf
+  /** Undefined while the sides are not known. */
+  game: GameHeader | undefined
+  showsLogo: boolean
+}
+
+export function TeamBlock({
+  team,
+  wins,
+  side,
+  bestOf,
+  game,
+  showsLogo,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const navigation = useNavigation()
+  const isRight = side === 'dire'
+  const name = team?.name ?? t('common.tbd')
+  const hasSide = Boolean(game?.startedAt)
+  const hasWon = game?.winner === side
+  const lead =
+    game && !game.winner
+      ? isRight
+        ? -game.netWorthLead
+        : game.netWorthLead
+      : 0
+  const label = [
+    hasSide
+      ? t('match.header.team', { name, side: t(`common.side.${side}`) })
+      : name,
+    hasWon && t('match.header.won'),
+    lead > 0 && t('match.header.lead', { gold: format.whole(lead) }),
+  ]
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join('. ')}
+      disabled={!team}
+      onPress={() => team && navigation.navigate('team', { teamId: team.id })}
+      style={[styles.team, isRight && styles.mirrored]}
+    >
+      {showsLogo && (
+        <TeamLogo
+          team={team}
+          size={36}
+          color={hasSide ? theme[side] : undefined}
+        />
+      )}
+      <View style={styles.names}>
+        <Text
+          bold
+          dense
+          numberOfLines={2}
+          style={[styles.name, isRight && styles.right]}
+        >
+          {name}
+        </Text>
+        <View style={[styles.standing, isRight && styles.mirrored]}>
+          <SeriesPips
+            wins={wins}
+            bestOf={bestOf}
+          />
+          {hasWon && (
+            <Tag
+              label={t('match.header.won')}
+              color={theme.gold}
+            />
+          )}
+          {lead > 0 && (
+            <Text
+              bold
+              dense
+              numberOfLines={1}
+              style={styles.lead}
+            >
+              ▲{format.compact(lead)}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  )
+}

@@ -1,0 +1,111 @@
+import { contendersBySide } from '@lmt/core/game/sides'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { theme } from '../../../themes'
+import { Card } from '../../ui/Card'
+import { Text } from '../../ui/Text'
+import { Status, type StatusProps } from './Status'
+import { styles } from './styles'
+import { TeamBlock } from './TeamBlock'
+
+const LOGOS_FROM_WIDTH = 340
+
+interface Props extends StatusProps {
+  width: number
+  /** The draft. */
+  children?: ReactNode
+}
+
+export function Header({
+  series,
+  game,
+  behind,
+  width,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const { radiant, dire } = contendersBySide(series, game)
+  const shared = {
+    bestOf: series.bestOf,
+    game,
+    showsLogo: width >= LOGOS_FROM_WIDTH,
+  }
+  const hasKills =
+    game &&
+    game.status !== 'draft' &&
+    (game.startedAt !== null || game.killsRadiant + game.killsDire > 0)
+  const hasScore = series.status === 'live' || series.status === 'finished'
+  const wins = { a: radiant.wins, b: dire.wins }
+  return (
+    <Card style={styles.card}>
+      <View style={styles.teams}>
+        <TeamBlock
+          side='radiant'
+          {...radiant}
+          {...shared}
+        />
+        <View style={styles.score}>
+          {hasKills ? (
+            <>
+              <Text
+                dense
+                variant='caption'
+              >
+                {t('match.header.series', wins)}
+              </Text>
+              <Text
+                bold
+                dense
+                aria-label={t('common.card.kills', {
+                  a: game.killsRadiant,
+                  b: game.killsDire,
+                })}
+                color={theme.subtext}
+                style={styles.figures}
+              >
+                <Text
+                  bold
+                  dense
+                  color={theme.radiant}
+                  style={styles.figures}
+                >
+                  {game.killsRadiant}
+                </Text>
+                {' : '}
+                <Text
+                  bold
+                  dense
+                  color={theme.dire}
+                  style={styles.figures}
+                >
+                  {game.killsDire}
+                </Text>
+              </Text>
+            </>
+          ) : (
+            <Text
+              bold
+              dense
+              aria-label={hasScore ? t('common.card.series', wins) : undefined}
+              style={styles.figures}
+            >
+              {hasScore ? `${wins.a} – ${wins.b}` : t('match.header.versus')}
+            </Text>
+          )}
+          <Status
+            series={series}
+            game={game}
+            behind={behind}
+          />
+        </View>
+        <TeamBlock
+          side='dire'
+          {...dire}
+          {...shared}
+        />
+      </View>
+      {children}
+    </Card>
+  )
+}

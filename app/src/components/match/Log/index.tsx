@@ -1,0 +1,109 @@
+import { gameLog, type LogEntry } from '@lmt/core/game/log'
+import type { GameDetail } from '@lmt/core/model/game'
+import { memo, useCallback, useRef, useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, View } from 'react-native'
+import type { Spot } from '../../../functions/replay'
+import type { TeamNames } from '../../../hooks/useTeamNames'
+import { Chip } from '../../ui/Chip'
+import { Notice } from '../../ui/Notice'
+import { Filters, type Filter } from './Filters'
+import { LogRow } from './LogRow'
+import { styles } from './styles'
+
+const AT_TOP_WITHIN = 8
+/** A jump lands this long before a fight's first death, in time to see it start. */
+const FIGHT_LEAD_IN_SEC = 10
+
+interface Props {
+  detail: GameDetail
+  teams: TeamNames
+  onJump(spot: Spot): void
+}
+
+export const Log = memo(function Log({
+  detail,
+  teams,
+  onJump,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const list = useRef<FlatList<LogEntry>>(null)
+  const [filter, setFilter] = useState<Filter>('all')
+  // While the fan is scrolled down, newer rows wait behind a button so that nothing moves.
+  const [heldIds, setHeldIds] = useState<Set<string> | null>(null)
+
+  const entries = gameLog(detail).filter(
+    ({ type }) => filter === 'all' || type === filter,
+  )
+  const shown = heldIds ? entries.filter(({ id }) => heldIds.has(id)) : entries
+  const radiantHeroIds = detail.players
+    .filter(({ side }) => side === 'radiant')
+    .map(({ heroId }) => heroId)
+
+  const toTop = useCallback(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+    setHeldIds(null)
+  }, [])
+  const choose = useCallback(
+    (next: Filter) => {
+      setFilter(next)
+      toTop()
+    },
+    [toTop],
+  )
+  const jump = useCallback(
+    ({ atSec, fight }: LogEntry) => {
+      onJump({ clockSec: fight ? atSec - FIGHT_LEAD_IN_SEC : atSec })
+      toTop()
+    },
+    [onJump, toTop],
+  )
+
+  return (
+    <View style={styles.log}>
+      <Filters
+        chosen={filter}
+        onChoose={choose}
+      />
+      <FlatList
+        ref={list}
+        testID='log'
+        data={shown}
+        renderItem={({ item }) => (
+          <LogRow
+            entry={item}
+            teams={teams}
+            radiantHeroIds={radiantHeroIds}
+            onPress={jump}
+          />
+        )}
+        onScroll={({ nativeEvent }) => {
+          const isAtTop = nativeEvent.contentOffset.y <= AT_TOP_WITHIN
+          setHeldIds((held) =>
+            isAtTop ? null : (held ?? new Set(entries.map(({ id }) => id))),
+          )
+        }}
+        scrollEventThrottle={50}
+        windowSize={3}
+        ListEmptyComponent={
+          <Notice
+            icon='history'
+            message={t(
+              filter === 'all' ? 'match.log.empty' : 'match.log.emptyFilter',
+            )}
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+      {entries.length > shown.length && (
+        <Chip
+          filled
+          icon='arrow-upward'
+          label={t('match.log.newer', { total: entries.length - shown.length })}
+          onPress={toTop}
+          style={styles.newer}
+        />
+      )}
+    </View>
+  )
+})

@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native'
+import { colors, faded } from '../../../colors'
+import { GAP, PADDING, RADIUS, theme } from '../../../themes'
+
+export const STRIP_HEIGHT = 44
+
+export const terrainColors = {
+  edge: '#151917',
+  radiantHalf: '#1d3127',
+  direHalf: '#33262b',
+  radiantBase: faded(theme.radiant, 0.13),
+  direBase: faded(theme.dire, 0.15),
+  highGround: faded(colors.white, 0.05),
+  lowGround: faded(colors.night, 0.25),
+  river: '#23496b',
+  forests: faded(colors.night, 0.42),
+  lanes: faded(colors.white, 0.11),
+}
+
+export const styles = StyleSheet.create({
+  panel: { gap: GAP, alignItems: 'center' },
+  map: {
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: terrainColors.edge,
+  },
+  spot: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  building: { borderWidth: 1, borderColor: colors.night },
+  tower: { borderRadius: 99 },
+  barracks: { borderRadius: 1 },
+  ancient: { borderRadius: 2, transform: [{ rotate: '45deg' }] },
+  marker: { position: 'absolute', left: 0, top: 0 },
+  ring: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    backgroundColor: faded(colors.night, 0.85),
+  },
+  // Round for Radiant and square for Dire, so that colour is not the only cue.
+  radiant: { borderColor: theme.radiant, borderRadius: 99 },
+  dire: { borderColor: theme.dire, borderRadius: 7 },
+  stamp: {
+    position: 'absolute',
+    left: GAP,
+    top: GAP,
+    paddingHorizontal: GAP,
+    paddingVertical: 4,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: faded(colors.night, 0.85),
+  },
+  strip: {
+    alignSelf: 'stretch',
+    height: STRIP_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 0,
+    paddingHorizontal: PADDING,
+  },
+  dead: { alignItems: 'center', gap: GAP },
+  timer: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+})

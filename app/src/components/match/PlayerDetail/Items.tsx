@@ -1,0 +1,89 @@
+import { itemOf } from '@lmt/core/catalogue/items'
+import { formatClock } from '@lmt/core/game/clock'
+import { NO_ITEM, type Player, type Purchase } from '@lmt/core/model/game'
+import findLast from 'lodash/findLast'
+import { memo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { itemName } from '../../../functions/gameNames'
+import { ItemIcon } from '../../items/ItemIcon'
+import { Named } from '../../ui/Caption'
+import { Card } from '../../ui/Card'
+import { Text } from '../../ui/Text'
+import { styles } from './styles'
+
+function TimedItem({
+  itemId,
+  atSec,
+  size,
+}: Purchase & { size: number }): ReactNode {
+  const { t } = useTranslation()
+  const item = itemName(t, itemId)
+  const clock = atSec === null ? ' ' : formatClock(atSec)
+  const content = (
+    <>
+      <ItemIcon
+        itemId={itemId}
+        size={size}
+      />
+      <Text
+        dense
+        variant='caption'
+      >
+        {clock}
+      </Text>
+    </>
+  )
+  if (itemId === NO_ITEM) return <View style={styles.item}>{content}</View>
+  return (
+    <Named
+      name={atSec === null ? item : t('match.item.boughtAt', { item, clock })}
+      style={styles.item}
+    >
+      {content}
+    </Named>
+  )
+}
+
+export const Items = memo(function Items({
+  items,
+  purchases,
+}: Pick<Player, 'items' | 'purchases'>): ReactNode {
+  const { t } = useTranslation()
+  const build = purchases.filter(
+    ({ itemId, atSec }) =>
+      atSec !== null && itemOf(itemId)?.kind !== 'consumable',
+  )
+  return (
+    <Card>
+      <Text
+        bold
+        role='heading'
+      >
+        {t('match.player.items')}
+      </Text>
+      <View style={styles.slots}>
+        {items.map((itemId, slot) => (
+          <TimedItem
+            key={slot}
+            itemId={itemId}
+            atSec={findLast(purchases, { itemId })?.atSec ?? null}
+            size={42}
+          />
+        ))}
+      </View>
+      {build.length > 0 && (
+        <Text variant='subtext'>{t('match.player.build')}</Text>
+      )}
+      <View style={styles.grid}>
+        {build.map((purchase, index) => (
+          <TimedItem
+            key={index}
+            {...purchase}
+            size={30}
+          />
+        ))}
+      </View>
+    </Card>
+  )
+})

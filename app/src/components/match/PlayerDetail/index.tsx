@@ -1,0 +1,115 @@
+import type { Player } from '@lmt/core/model/game'
+import type { GameHeader } from '@lmt/core/model/series'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { chartPoint } from '../../../functions/chart'
+import { playerName } from '../../../functions/gameNames'
+import { playerKey } from '../../../functions/scoreboardSort'
+import type { TeamNames } from '../../../hooks/useTeamNames'
+import { theme, TOUCH } from '../../../themes'
+import { HeroIcon } from '../../items/HeroIcon'
+import { IconButton } from '../../ui/IconButton'
+import { Touchable } from '../../ui/Touchable'
+import { Chart } from '../Chart'
+import { Items } from './Items'
+import { KdaTimeline } from './KdaTimeline'
+import { Skills } from './Skills'
+import { styles } from './styles'
+import { Summary } from './Summary'
+
+const CHART_HEIGHT = 160
+
+interface Props {
+  player: Player
+  players: Player[]
+  game: GameHeader
+  teams: TeamNames
+  width: number
+  /** Null closes the panel. */
+  onOpen(playerKey: string | null): void
+}
+
+export function PlayerDetail({
+  player,
+  players,
+  game,
+  teams,
+  width,
+  onOpen,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const { clockSec } = game
+  const minuteNow = Math.ceil(clockSec / 60)
+  const points = [
+    ...player.netWorthByMinute.filter(({ minute }) => minute < minuteNow),
+    { minute: minuteNow, netWorth: player.netWorth },
+  ]
+  const title = t('match.stat.netWorth')
+  return (
+    <View
+      testID='player-detail'
+      style={styles.panel}
+    >
+      <View style={styles.switcher}>
+        {players.map((other) => (
+          <Touchable
+            key={playerKey(other)}
+            role='radio'
+            aria-checked={other === player}
+            aria-label={playerName(t, other)}
+            onPress={() => onOpen(playerKey(other))}
+            style={styles.choice}
+          >
+            <HeroIcon
+              heroId={other.heroId}
+              size={Math.min(
+                Math.floor((width - TOUCH) / players.length) - 4,
+                30,
+              )}
+            />
+            {other === player && (
+              <View
+                style={[styles.chosen, { backgroundColor: theme[player.side] }]}
+              />
+            )}
+          </Touchable>
+        ))}
+        <IconButton
+          icon='close'
+          label={t('common.close')}
+          onPress={() => onOpen(null)}
+        />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Summary
+          player={player}
+          game={game}
+          teamName={teams[player.side].name}
+        />
+        <Items
+          items={player.items}
+          purchases={player.purchases}
+        />
+        <Chart
+          title={title}
+          summary={`${title} ${player.netWorth}`}
+          points={points.map(({ minute, netWorth }) =>
+            chartPoint(minute, netWorth, clockSec),
+          )}
+          width={width}
+          height={CHART_HEIGHT}
+        />
+        <Skills
+          heroId={player.heroId}
+          skills={player.skills}
+        />
+        <KdaTimeline
+          marks={player.kdaMarks}
+          clockSec={clockSec}
+          width={width}
+        />
+      </ScrollView>
+    </View>
+  )
+}

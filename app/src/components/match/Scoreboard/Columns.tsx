@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { STATS, type Sort } from '../../../functions/scoreboardSort'
+import { useAccent } from '../../../hooks/useAccent'
+import { tapColumn } from '../../../hooks/useScoreboardSort'
+import { Text } from '../../ui/Text'
+import { Touchable } from '../../ui/Touchable'
+import { columnWidths, styles } from './styles'
+
+const ARROWS = { desc: '▾', asc: '▴' }
+
+export const Columns = memo(function Columns({
+  sort,
+  isOneLine,
+}: {
+  sort: Sort
+  isOneLine: boolean
+}): ReactNode {
+  const { t } = useTranslation()
+  const accent = useAccent()
+  const heading = (
+    column: Sort['column'],
+    text: string,
+    style: StyleProp<ViewStyle>,
+  ): ReactNode => {
+    const name = t(`match.stat.${column}`)
+    const isSorted = sort.column === column
+    const hasOrder = isSorted && column !== 'team'
+    const label = hasOrder
+      ? t(
+          sort.order === 'desc'
+            ? 'match.scoreboard.descending'
+            : 'match.scoreboard.ascending',
+          { column: name },
+        )
+      : name
+    return (
+      <Touchable
+        key={column}
+        aria-label={label}
+        hitSlop={{ top: 4, bottom: 10 }}
+        onPress={() => tapColumn(column)}
+        style={style}
+      >
+        <Text
+          bold
+          dense
+          variant='caption'
+          color={isSorted ? accent : undefined}
+        >
+          {hasOrder ? ARROWS[sort.order] + text : text}
+        </Text>
+      </Touchable>
+    )
+  }
+  return (
+    <View style={styles.columns}>
+      {heading('team', t('match.stat.team'), styles.teamColumn)}
+      <View style={[styles.figures, isOneLine && styles.oneLineFigures]}>
+        {STATS.map((stat) =>
+          heading(stat, t(`match.statShort.${stat}`), [
+            styles.column,
+            columnWidths[stat],
+          ]),
+        )}
+      </View>
+    </View>
+  )
+})

@@ -1,0 +1,45 @@
+import { memo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { theme } from '../../../themes'
+import { Icon } from '../../ui/Icon'
+import { Text } from '../../ui/Text'
+import { styles } from './styles'
+
+/** What the marks on the rows mean. */
+export const Key = memo(function Key(): ReactNode {
+  const { t } = useTranslation()
+  const entry = (mark: ReactNode, label: string): ReactNode => (
+    <View style={styles.keyEntry}>
+      {mark}
+      <Text variant='caption'>{label}</Text>
+    </View>
+  )
+  return (
+    <View
+      aria-hidden
+      style={styles.key}
+    >
+      {entry(
+        <View style={[styles.ultimate, styles.inKey]} />,
+        t('match.scoreboard.ultimateReady'),
+      )}
+      {entry(
+        <Icon
+          name='autorenew'
+          size={12}
+          color={theme.gold}
+        />,
+        t('match.scoreboard.goldKey'),
+      )}
+      {entry(
+        <Icon
+          name='shield'
+          size={12}
+          color={theme.gold}
+        />,
+        t('match.scoreboard.hasAegis'),
+      )}
+    </View>
+  )
+})

@@ -1,0 +1,143 @@
+import { AEGIS_ID } from '@lmt/core/catalogue/items'
+import type { Player } from '@lmt/core/model/game'
+import { memo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { playerName } from '../../../functions/gameNames'
+import { playerKey, type Sort } from '../../../functions/scoreboardSort'
+import { useFormat } from '../../../hooks/useFormat'
+import { theme } from '../../../themes'
+import { HeroIcon } from '../../items/HeroIcon'
+import { ItemIcon } from '../../items/ItemIcon'
+import { Icon } from '../../ui/Icon'
+import { Text } from '../../ui/Text'
+import { Touchable } from '../../ui/Touchable'
+import { Countdown } from '../Countdown'
+import { Figures } from './Figures'
+import { rowLabel } from './rowLabel'
+import { PORTRAIT, styles } from './styles'
+
+interface Props {
+  player: Player
+  sorted: Sort['column']
+  /** Of the highest value in the sorted column. */
+  barShare: number
+  canBuyBack: boolean
+  /** Null for a finished game, whose timers mean nothing. */
+  timers: { since: number | null } | null
+  itemSize: number
+  isOneLine: boolean
+  onOpen(playerKey: string): void
+}
+
+const Items = memo(function Items({
+  items,
+  size,
+}: {
+  items: number[]
+  size: number
+}): ReactNode {
+  return (
+    <View style={styles.items}>
+      {items.map((itemId, slot) => (
+        <ItemIcon
+          key={slot}
+          itemId={itemId}
+          size={size}
+        />
+      ))}
+    </View>
+  )
+})
+
+export function Row({
+  player,
+  sorted,
+  barShare,
+  canBuyBack,
+  timers,
+  itemSize,
+  isOneLine,
+  onOpen,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const isDead = timers !== null && player.respawnSec > 0
+  return (
+    <Touchable
+      testID='player-row'
+      aria-label={rowLabel(t, player, canBuyBack)}
+      onPress={() => onOpen(playerKey(player))}
+      style={styles.row}
+    >
+      <View
+        style={[
+          styles.bar,
+          styles[player.side],
+          { width: `${barShare * 100}%` },
+        ]}
+      />
+      <View style={styles.portrait}>
+        <HeroIcon
+          heroId={player.heroId}
+          size={PORTRAIT}
+          dimmed={isDead}
+        />
+        {isDead && (
+          <Countdown
+            seconds={player.respawnSec}
+            since={timers.since}
+            style={styles.respawn}
+          />
+        )}
+        {timers && player.ultimate === 'ready' && (
+          <View style={styles.ultimate} />
+        )}
+      </View>
+      <View style={isOneLine ? styles.oneLine : styles.twoLines}>
+        <View style={styles.identity}>
+          <Text
+            bold
+            dense
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {playerName(t, player)}
+          </Text>
+          {player.items.includes(AEGIS_ID) && (
+            <Icon
+              name='shield'
+              size={13}
+              color={theme.gold}
+            />
+          )}
+          <View style={styles.purse}>
+            {canBuyBack && (
+              <Icon
+                name='autorenew'
+                size={12}
+                color={theme.gold}
+              />
+            )}
+            <Text
+              dense
+              variant='caption'
+              color={canBuyBack ? theme.gold : theme.subtext}
+            >
+              {format.whole(player.gold)}
+            </Text>
+          </View>
+          <Items
+            items={player.items}
+            size={itemSize}
+          />
+        </View>
+        <Figures
+          player={player}
+          sorted={sorted}
+          isOneLine={isOneLine}
+        />
+      </View>
+    </Touchable>
+  )
+}

@@ -1,0 +1,36 @@
+import { AEGIS_ID } from '@lmt/core/catalogue/items'
+import type { Player } from '@lmt/core/model/game'
+import type { TFunction } from 'i18next'
+import memoize from 'lodash/memoize'
+import { heroName, playerName } from '../../../functions/gameNames'
+import { STATS } from '../../../functions/scoreboardSort'
+
+const SPOKEN = [...STATS, 'gold'] as const
+
+// Looked up once a language: ten rows would otherwise ask for a hundred strings a poll.
+const statNames = memoize((t: TFunction) =>
+  SPOKEN.map((stat) => t(`match.stat.${stat}`)),
+)
+statNames.cache = new WeakMap()
+
+/** A row as a screen reader says it. */
+export function rowLabel(
+  t: TFunction,
+  player: Player,
+  canBuyBack: boolean,
+): string {
+  const names = statNames(t)
+  return [
+    playerName(t, player),
+    heroName(t, player.heroId),
+    t(`common.side.${player.side}`),
+    ...SPOKEN.map((stat, index) => `${names[index]} ${player[stat]}`),
+    player.respawnSec > 0 &&
+      t('match.scoreboard.respawn', { seconds: player.respawnSec }),
+    canBuyBack && t('match.scoreboard.hasBuyback'),
+    player.ultimate === 'ready' && t('match.scoreboard.ultimateReady'),
+    player.items.includes(AEGIS_ID) && t('match.scoreboard.hasAegis'),
+  ]
+    .filter(Boolean)
+    .join(', ')
+}

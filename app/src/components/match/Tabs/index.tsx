@@ -1,0 +1,52 @@
+import { memo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import type { MatchTab } from '../../../functions/matchLayout'
+import { useAccent } from '../../../hooks/useAccent'
+import { theme } from '../../../themes'
+import { Text } from '../../ui/Text'
+import { Touchable } from '../../ui/Touchable'
+import { styles } from './styles'
+
+interface Props {
+  tabs: MatchTab[]
+  chosen: MatchTab | undefined
+  onChoose(tab: MatchTab): void
+}
+
+export const Tabs = memo(function Tabs({
+  tabs,
+  chosen,
+  onChoose,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const accent = useAccent()
+  return (
+    <View
+      role='tablist'
+      style={styles.tabs}
+    >
+      {tabs.map((tab) => (
+        <Touchable
+          key={tab}
+          role='tab'
+          aria-selected={tab === chosen}
+          onPress={() => onChoose(tab)}
+          style={styles.tab}
+        >
+          <Text
+            bold
+            dense
+            numberOfLines={1}
+            color={tab === chosen ? accent : theme.subtext}
+          >
+            {t(`match.tabs.${tab}`)}
+          </Text>
+          {tab === chosen && (
+            <View style={[styles.underline, { backgroundColor: accent }]} />
+          )}
+        </Touchable>
+      ))}
+    </View>
+  )
+})

@@ -1,0 +1,44 @@
+export type MatchTab = 'scoreboard' | 'map' | 'log' | 'graphs' | 'streams'
+
+const TWO_COLUMNS_FROM = 700
+const SHORT_BELOW = 500
+const TALL_FROM = 1050
+/** Below this, a phone folds the header to leave the tabs some room. */
+const ROOMY_FROM = 640
+
+export interface MatchLayout {
+  /** The map and graphs stand beside the tabs instead of among them. */
+  hasOverview: boolean
+  /** The scoreboard stands above the tabs instead of among them. */
+  pinsScoreboard: boolean
+  headerAboveOverview: boolean
+  /** What the header shows of the draft. */
+  draft: 'whole' | 'bans' | 'none'
+  tabs: MatchTab[]
+}
+
+export function matchLayout(
+  width: number,
+  height: number,
+  video: 'none' | 'expanded' | 'docked',
+): MatchLayout {
+  const isShort = height < SHORT_BELOW
+  const hasOverview = width >= TWO_COLUMNS_FROM || (isShort && width > height)
+  const pinsScoreboard = hasOverview && height >= TALL_FROM
+  const sharesHeight = !hasOverview && video !== 'none'
+  const isCramped = video === 'expanded' && height < ROOMY_FROM
+  const tabs: MatchTab[] = hasOverview
+    ? ['scoreboard', 'log', 'streams']
+    : ['scoreboard', 'map', 'log', 'graphs', 'streams']
+  return {
+    hasOverview,
+    pinsScoreboard,
+    headerAboveOverview: hasOverview && isShort && video !== 'expanded',
+    draft: isCramped
+      ? 'none'
+      : sharesHeight || height < ROOMY_FROM
+        ? 'bans'
+        : 'whole',
+    tabs: pinsScoreboard ? tabs.slice(1) : tabs,
+  }
+}

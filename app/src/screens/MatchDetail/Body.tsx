@@ -1,0 +1,172 @@
+import type { Series } from '@lmt/core/model/series'
+import { usePreventRemove } from '@react-navigation/native'
+import clamp from 'lodash/clamp'
+import { useMemo, useState, type ReactNode } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Draft } from '../../components/match/Draft'
+import { Header } from '../../components/match/Header'
+import { PlayerDetail } from '../../components/match/PlayerDetail'
+import { Scoreboard } from '../../components/match/Scoreboard'
+import { Tabs } from '../../components/match/Tabs'
+import { CastList } from '../../components/player/CastList'
+import { PlayerSlot } from '../../components/player/PlayerSlot'
+import { matchLayout, type MatchTab } from '../../functions/matchLayout'
+import { playerKey } from '../../functions/scoreboardSort'
+import type { MatchView } from '../../hooks/useMatchView'
+import { usePlayerLayout } from '../../hooks/usePlayer'
+import { useSize } from '../../hooks/useSize'
+import { useTeamNames } from '../../hooks/useTeamNames'
+import { GAP } from '../../themes'
+import { NoStats } from './NoStats'
+import { Overview } from './Overview'
+import { Panel } from './Panel'
+import { styles } from './styles'
+
+const STATS_SHARE = 0.42
+const STATS_WIDTH = { least: 390, most: 560 }
+
+export function Body({
+  series,
+  view,
+}: {
+  series: Series
+  view: MatchView
+}): ReactNode {
+  const { header: game, detail, replay } = view
+  const screen = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const video = usePlayerLayout(series.id)
+  const layout = useMemo(
+    () => matchLayout(screen.width, screen.height, video),
+    [screen.width, screen.height, video],
+  )
+  const teams = useTeamNames(series, game)
+  const [chosenTab, setTab] = useState<MatchTab>('scoreboard')
+  const [openKey, onOpenPlayer] = useState<string | null>(null)
+  const [{ height }, onPanelLayout] = useSize()
+
+  const speed = !replay.playhead
+    ? 1
+    : replay.playhead.isPlaying
+      ? replay.speed
+      : 0
+  const onShow = game && detail && { game, detail, teams, speed, onOpenPlayer }
+  const player = detail?.players.find(
+    (candidate) => playerKey(candidate) === openKey,
+  )
+  usePreventRemove(player !== undefined, () => onOpenPlayer(null))
+
+  const room = screen.width - insets.left - insets.right - 2 * GAP
+  const hasOverview =
+    layout.hasOverview && (onShow !== undefined || video !== 'none')
+  const width = hasOverview
+    ? Math.floor(
+        Math.min(
+          clamp(room * STATS_SHARE, STATS_WIDTH.least, STATS_WIDTH.most),
+          room * 0.55,
+        ),
+      )
+    : room
+  const overviewWidth = room - width - GAP
+  const isHeaderAside = hasOverview && layout.headerAboveOverview
+  const headerWidth = isHeaderAside ? overviewWidth : width
+  const tab = layout.tabs.includes(chosenTab)
+    ? chosenTab
+    : (layout.tabs[0] as MatchTab)
+
+  const header = (
+    <Header
+      series={series}
+      game={game}
+      behind={replay.playhead ? 'replay' : view.isSynced ? 'synced' : null}
+      width={headerWidth}
+    >
+      {onShow && layout.draft !== 'none' && (
+        <Draft
+          draft={detail.draft}
+          firstToDraft={detail.firstToDraft}
+          isDrafting={game.status === 'draft'}
+          showsPicks={layout.draft === 'whole'}
+          teams={teams}
+          width={headerWidth - 2 * GAP}
+        />
+      )}
+    </Header>
+  )
+  const panel = (): ReactNode => {
+    if (tab === 'streams')
+      return (
+        <CastList
+          matchId={series.id}
+          casts={view.casts}
+        />
+      )
+    if (!onShow)
+      return (
+        <NoStats
+          series={series}
+          view={view}
+        />
+      )
+    return (
+      <Panel
+        {...onShow}
+        tab={tab}
+        width={width}
+        height={height}
+        onJump={view.seek}
+      />
+    )
+  }
+
+  return (
+    <View style={styles.body}>
+      {hasOverview && (
+        <View style={[styles.overviewColumn, { width: overviewWidth }]}>
+          {video !== 'none' && <PlayerSlot matchId={series.id} />}
+          {isHeaderAside && header}
+          {onShow && <Overview {...onShow} />}
+        </View>
+      )}
+      <View style={styles.fill}>
+        {!hasOverview && video !== 'none' && <PlayerSlot matchId={series.id} />}
+        {!isHeaderAside && header}
+        {onShow && player ? (
+          <PlayerDetail
+            player={player}
+            players={detail.players}
+            game={game}
+            teams={teams}
+            width={width}
+            onOpen={onOpenPlayer}
+          />
+        ) : (
+          <>
+            {onShow && layout.pinsScoreboard && (
+              <Scoreboard
+                isPinned
+                game={game}
+                players={detail.players}
+                width={width}
+                onOpenPlayer={onOpenPlayer}
+              />
+            )}
+            <Tabs
+              tabs={layout.tabs}
+              chosen={tab}
+              onChoose={setTab}
+            />
+            <View
+              role='tabpanel'
+              onLayout={onPanelLayout}
+              style={styles.fill}
+            >
+              {panel()}
+            </View>
+          </>
+        )}
+      </View>
+    </View>
+  )
+}
