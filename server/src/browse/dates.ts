@@ -1,10 +1,13 @@
+import clamp from 'lodash/clamp'
 import { z } from 'zod'
 
 const DAY_MS = 86_400_000
+/** The embedded database cannot take a year of five digits, or year 0. */
+const LAST_MS = Date.parse('9999-12-31')
 const HINT =
   'must be a date such as 2026-08-13, a time such as 2026-08-13T18:30Z, or Unix time'
 
-const UNIX_TIME = /^\d{9,13}$/
+const UNIX_TIME = /^(0|\d{9,13})$/
 // An unescaped "+" before an offset reaches us as a space.
 const WRITTEN =
   /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[t ](\d\d?):(\d\d)(:\d\d(?:\.\d+)?)? ?(?:z|utc|gmt|([-+ ])(\d\d):?(\d\d)?)?)?$/i
@@ -39,6 +42,6 @@ export const boundSchema = (
     .transform((text, context) => {
       const time = readSpan(text)?.[end]
       if (text && time === undefined) context.addIssue(HINT)
-      return time
+      return time && clamp(time, 0, LAST_MS)
     })
     .optional()

@@ -8,6 +8,7 @@ import {
 } from '@lmt/core/api/matches'
 import type { League, Series } from '@lmt/core/model/series'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
+import { CHANGING } from '../api/cacheControl'
 import type { OnAir } from '../runtime/context'
 import type { LeagueInfo } from '../sources/source'
 import type { Db } from '../store/database'
@@ -22,8 +23,6 @@ import { matchesOf, ofLeagues, ofTeams } from './matchesOf'
 import { pageQuerySchema, readPage } from './paging'
 import { search, searchQuerySchema } from './search'
 
-/** Under the app's list interval, so that a refresh is never answered by the reply before it. */
-const CACHE_CONTROL = 'public, max-age=10'
 const PAGE_QUOTA = { live: 50, scheduled: 30, finished: 50 }
 
 export const listRoutes: FastifyPluginAsyncZod<{
@@ -35,8 +34,8 @@ export const listRoutes: FastifyPluginAsyncZod<{
   const leagueView = (league: LeagueInfo): League =>
     publicLeague(league, onAir.featured()?.id)
 
-  app.addHook('preSerialization', async (_request, reply) => {
-    if (reply.statusCode === 200) reply.header('cache-control', CACHE_CONTROL)
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', CHANGING)
   })
 
   app.get(

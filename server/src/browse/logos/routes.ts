@@ -1,14 +1,12 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import createError from 'http-errors'
 import { z } from 'zod'
+import { IMMUTABLE, SETTLED } from '../../api/cacheControl'
 import type { Db } from '../../store/database'
 import { publicTeam } from '../../tracker/directory'
 import { idParamsSchema, requireTeam } from '../directory'
 import type { LogoCache } from './cache'
 import { LOGO_SIZES } from './shrink'
-
-const FOR_GOOD = 'public, max-age=31536000, immutable'
-const FOR_AN_HOUR = 'public, max-age=3600'
 
 const querystring = z.object({
   v: z.string().optional().describe("As in the team's `logoUrl`"),
@@ -37,15 +35,13 @@ export const logoRoutes: FastifyPluginAsyncZod<{
       const { logoUrl } = publicTeam(team)
       if (!logoUrl) throw createError(404, `Team ${id} has no logo`)
       const image = await logos(team.logoSource, size).catch((error: Error) => {
-        throw createError(502, `The logo cannot be used: ${error.message}`, {
-          expose: true,
-        })
+        throw createError(502, `The logo cannot be used: ${error.message}`)
       })
       // A stored match can name an older version, which must not pin today's logo.
       const isCurrent = logoUrl.endsWith(`?v=${v}`)
       return reply
         .type('image/webp')
-        .header('cache-control', isCurrent ? FOR_GOOD : FOR_AN_HOUR)
+        .header('Cache-Control', isCurrent ? IMMUTABLE : SETTLED)
         .send(image)
     },
   )

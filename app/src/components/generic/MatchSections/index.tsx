@@ -1,0 +1,48 @@
+import type { MatchView } from '@lmt/core/api/matches'
+import type { ReactNode } from 'react'
+import { SectionList, type SectionListProps } from 'react-native'
+import { useFollows } from '../../../hooks/useFollows'
+import { MatchCard } from '../../cards/MatchCard'
+import { listContent } from '../../ui/Screen/styles'
+import { SectionTitle } from '../SectionTitle'
+
+export interface MatchSection {
+  key: string
+  title: string
+  data: MatchView[]
+}
+
+interface Props extends SectionListProps<MatchView, MatchSection> {
+  /** For sections that are not days. */
+  showsDay?: boolean
+}
+
+/** Match cards under titles that stay in view. A section with no matches is left out. */
+export function MatchSections({
+  sections,
+  showsDay,
+  ...props
+}: Props): ReactNode {
+  const { isFollowing } = useFollows()
+  const isFollowed = ({ teamAId, teamBId, leagueId }: MatchView): boolean =>
+    isFollowing('league', leagueId) ||
+    [teamAId, teamBId].some((id) => id !== null && isFollowing('team', id))
+  return (
+    <SectionList
+      sections={sections.filter(({ data }) => data.length > 0)}
+      renderSectionHeader={({ section }) => (
+        <SectionTitle title={section.title} />
+      )}
+      renderItem={({ item }) => (
+        <MatchCard
+          match={item}
+          isFollowed={isFollowed(item)}
+          showsDay={showsDay}
+        />
+      )}
+      stickySectionHeadersEnabled
+      contentContainerStyle={listContent}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,65 @@
+import type { FeaturedReply } from '@lmt/core/api/matches'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { StandingsCard } from '../../components/cards/StandingsCard'
+import { MatchSections } from '../../components/generic/MatchSections'
+import { SectionTitle } from '../../components/generic/SectionTitle'
+import { Notice } from '../../components/ui/Notice'
+import { listContent } from '../../components/ui/Screen/styles'
+import { matchDays, todayFirst } from '../../functions/matchDays'
+import { useDaySections } from '../../hooks/useDaySections'
+import { serverNow } from '../../services/serverClock'
+import { COLUMN_WIDTH } from '../../themes'
+import { FollowEvent } from './FollowEvent'
+import { styles } from './styles'
+
+/** The tables sit above the matches on a phone, and beside them where there is room. */
+export function Coverage({
+  league,
+  groups,
+  matches,
+}: NonNullable<FeaturedReply['event']>): ReactNode {
+  const { t } = useTranslation()
+  const isBeside =
+    useWindowDimensions().width > COLUMN_WIDTH && groups.length > 0
+  const sections = useDaySections(todayFirst(matchDays(matches), serverNow()))
+
+  const overview = (
+    <View style={styles.overview}>
+      <FollowEvent league={league} />
+      {groups.length > 0 && (
+        <SectionTitle title={t('browse.event.standings')} />
+      )}
+      {groups.map((group) => (
+        <StandingsCard
+          key={group.name}
+          group={group}
+        />
+      ))}
+    </View>
+  )
+  return (
+    <View style={styles.panes}>
+      {isBeside && (
+        <ScrollView
+          style={styles.pane}
+          contentContainerStyle={listContent}
+        >
+          {overview}
+        </ScrollView>
+      )}
+      <MatchSections
+        style={styles.pane}
+        sections={sections}
+        ListHeaderComponent={isBeside ? null : overview}
+        ListEmptyComponent={
+          <Notice
+            icon='event-busy'
+            message={t('browse.event.noMatches')}
+          />
+        }
+      />
+    </View>
+  )
+}

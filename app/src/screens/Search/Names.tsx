@@ -1,0 +1,67 @@
+import type { SearchReply } from '@lmt/core/api/matches'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { FollowStar } from '../../components/generic/FollowStar'
+import { SectionTitle } from '../../components/generic/SectionTitle'
+import { TeamLogo } from '../../components/generic/TeamLogo'
+import { SearchRow } from '../../components/items/SearchRow'
+import { Icon } from '../../components/ui/Icon'
+import { teamFacts } from '../../functions/teamFacts'
+import { useLeagueFacts } from '../../hooks/useLeagueFacts'
+import { theme } from '../../themes'
+import { styles } from './styles'
+
+export function Names({
+  teams,
+  leagues,
+}: Pick<SearchReply, 'teams' | 'leagues'>): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const leagueFacts = useLeagueFacts()
+  return (
+    <View style={styles.names}>
+      {teams.length > 0 && <SectionTitle title={t('browse.search.teams')} />}
+      {teams.map((team) => (
+        <SearchRow
+          key={team.id}
+          emblem={<TeamLogo team={team} />}
+          name={team.name}
+          facts={teamFacts(team)}
+          star={
+            <FollowStar
+              targetType='team'
+              target={team}
+            />
+          }
+          onPress={() => navigation.navigate('team', { teamId: team.id })}
+        />
+      ))}
+      {leagues.length > 0 && (
+        <SectionTitle title={t('browse.search.leagues')} />
+      )}
+      {leagues.map((league) => (
+        <SearchRow
+          key={league.id}
+          emblem={
+            <Icon
+              name='emoji-events'
+              size={32}
+              color={theme.gold}
+            />
+          }
+          name={league.name}
+          facts={leagueFacts(league)}
+          star={
+            <FollowStar
+              targetType='league'
+              target={league}
+            />
+          }
+          onPress={() => navigation.navigate('league', { leagueId: league.id })}
+        />
+      ))}
+    </View>
+  )
+}

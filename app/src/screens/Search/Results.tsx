@@ -1,0 +1,47 @@
+import type { SearchReply } from '@lmt/core/api/matches'
+import type { UseQueryResult } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { MatchSections } from '../../components/generic/MatchSections'
+import { Notice } from '../../components/ui/Notice'
+import { useKeptLive } from '../../hooks/useKeptLive'
+import { Names } from './Names'
+
+interface Props {
+  query: UseQueryResult<SearchReply>
+  found: SearchReply
+}
+
+export function Results({ query, found }: Props): ReactNode {
+  const { t } = useTranslation()
+  const { teams, leagues } = found
+  const matches = useKeptLive(query, found.matches, ({ id }) =>
+    found.matches.some((match) => match.id === id),
+  )
+  if (teams.length + leagues.length + matches.length === 0)
+    return (
+      <Notice
+        icon='search-off'
+        message={t('browse.search.none')}
+      />
+    )
+
+  return (
+    <MatchSections
+      showsDay
+      sections={[
+        { key: 'matches', title: t('browse.search.matches'), data: matches },
+      ]}
+      ListHeaderComponent={
+        teams.length + leagues.length > 0 ? (
+          <Names
+            teams={teams}
+            leagues={leagues}
+          />
+        ) : null
+      }
+      keyboardShouldPersistTaps='handled'
+      keyboardDismissMode='on-drag'
+    />
+  )
+}
