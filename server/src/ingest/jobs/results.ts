@@ -19,9 +19,9 @@ export function resultsJob({ source, pollMs, isCatchingUp }: JobOptions): Job {
     retry: 1,
     async fetch(tracker, now) {
       const awaited = allMatches(tracker)
+        .filter(({ state }) => state.game !== null || !isCatchingUp)
         .sort((a, b) => b.state.series.scheduledAt - a.state.series.scheduledAt)
         .flatMap(awaitedGames)
-        .filter(({ wasInFeed }) => wasInFeed || !isCatchingUp)
         .map((game) => ({
           ...game,
           ...(asked.get(game.gameId) ?? { tries: 0, nextAt: now }),

@@ -1,6 +1,7 @@
 // Finding the schedule's node for a match that the live feed showed first.
 import minBy from 'lodash/minBy'
 import type { ScheduleNode } from '../../sources/source'
+import { compareGameIds } from './games'
 import { couldStartAt } from './joining'
 import { DATES } from './limits'
 import {
@@ -15,15 +16,23 @@ import {
 const CERTAIN = -2
 const LINKED = -1
 
+/** Whether a series that ended without any of this match's games may be this match all the same. */
+function couldHaveEnded({ games }: ScheduleNode, match: Match): boolean {
+  const last = games.at(-1)
+  if (!last) return !gameInPlay(match)
+  // All that we saw of it was a start that was then remade.
+  return match.state.series.games.every(
+    ({ id, winner }) => winner === null && compareGameIds(id, last.id) < 0,
+  )
+}
+
 /** How ill a node fits a match: the lower, the better. Undefined when it is another series. */
 function misfit(node: ScheduleNode, match: Match): number | undefined {
   const { teamIds, link, beganAt } = match.notes
   if (beganAt === null || !teamsWithin(node.teamIds, teamIds)) return undefined
   const isOfPair = sameTeams(node.teamIds, teamIds)
   if (node.games.some(({ id }) => hasGame(match, id))) return CERTAIN
-  // The same teams' earlier series: it ended without any of this match's games.
-  if (node.isCompleted && (node.games.length > 0 || gameInPlay(match)))
-    return undefined
+  if (node.isCompleted && !couldHaveEnded(node, match)) return undefined
 
   const time = node.startedAt ?? node.scheduledAt
   const isNear = time === null || couldStartAt(time, beganAt)

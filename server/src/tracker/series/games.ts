@@ -54,15 +54,17 @@ export function isReplayedBy(
 const placeIn = (node: ScheduleNode | null, game: Game): number =>
   node?.games.findIndex(({ id }) => id === game.id) ?? -1
 
+/** `number` is the one that the game would get. */
 function wasRemade(
   game: Game,
+  number: number,
   later: Game[],
   node: ScheduleNode | null,
 ): boolean {
   if (game.header.winner !== null || placeIn(node, game) >= 0) return false
   const isPassedOver = later.some((other) => {
     const place = placeIn(node, other)
-    return place >= 0 && place < game.leastNumber
+    return place >= 0 && place < number
   })
   const nextWins = later[0]?.lobbyWins
   return isPassedOver || (nextWins != null && isReplayedBy(game, nextWins))
@@ -76,13 +78,11 @@ export function arrange(
   const counted: GameHeader[] = []
   const remade: GameHeader[] = []
   for (const [index, game] of games.entries()) {
-    if (wasRemade(game, games.slice(index + 1), node)) {
-      remade.push(game.header)
-      continue
-    }
     const next = (counted.at(-1)?.number ?? 0) + 1
     const number = Math.max(next, placeIn(node, game) + 1 || game.leastNumber)
-    counted.push({ ...game.header, number })
+    if (wasRemade(game, number, games.slice(index + 1), node))
+      remade.push(game.header)
+    else counted.push({ ...game.header, number })
   }
   return { counted, remade }
 }

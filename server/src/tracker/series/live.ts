@@ -57,7 +57,7 @@ function deliver(
 
   const joined =
     matchFor(frame, matches, moment) ??
-    blankMatch(frame.leagueId, `game ${frame.id}`, moment.now)
+    blankMatch(frame.leagueId, frame.id, moment.now)
   const started = startGame(joined, frame, moment)
   if (!started) return matches
   const superseded = ofPair

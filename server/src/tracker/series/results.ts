@@ -12,7 +12,6 @@ export interface AwaitedGame {
   gameId: string
   /** False when the winner is known, and the result would only add sides and kills. */
   needsWinner: boolean
-  wasInFeed: boolean
 }
 
 /** The games that have left the feed, or were never in it, and have no result yet. */
@@ -29,7 +28,6 @@ export function awaitedGames(match: Match): AwaitedGame[] {
       leagueId: notes.leagueId,
       gameId: id,
       needsWinner: header.winner === null,
-      wasInFeed: header.startedAt !== null,
     }))
 }
 

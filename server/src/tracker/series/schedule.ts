@@ -104,7 +104,12 @@ export function trackNodes(
     const known = adopted.get(node.nodeId) ?? owner
     if (!known && !isCurrent(node, schedule, moment)) return matches
     const match =
-      known ?? blankMatch(schedule.league.id, `node ${node.nodeId}`, moment.now)
+      known ??
+      blankMatch(
+        schedule.league.id,
+        nodeKeyOf(node.nodeId, node.teamIds),
+        moment.now,
+      )
     const games = node.games.filter(
       ({ id }) =>
         hasGame(match, id) || !matches.some((other) => hasGame(other, id)),

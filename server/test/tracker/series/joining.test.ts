@@ -1,0 +1,176 @@
+import { expect, test } from 'vitest'
+import { trackLinks } from '../../../src/tracker/series/tracker'
+import {
+  A,
+  B,
+  C,
+  DAY,
+  frame,
+  HOUR,
+  League,
+  MINUTE,
+  node,
+  playedNode,
+  START,
+} from '../../support/league'
+
+test('case 5: games with different series ids, or none, are one match with one alert', () => {
+  const league = new League()
+  const link = (gameId: string, seriesId: string) =>
+    league.apply((tracker, tick) =>
+      trackLinks(tracker, [{ gameId, seriesId, nodeId: null }], tick),
+    )
+  league.play(1)
+  link('1', '501').poll(frame(2, { teams: [B, A] }))
+  link('2', '502')
+  expect(league.numbers).toEqual(['1:1', '2:2'])
+  expect(league.store.alerts).toEqual([league.match.id])
+})
+
+test.each([1, 3] as const)(
+  'case 7: a remake in a best of %i is still game 1',
+  (bestOf) => {
+    const league = new League()
+      .poll(frame(1, { bestOf, clock: 180 }))
+      .pollFor(15 * MINUTE)
+      .poll(frame(2, { bestOf }))
+    expect([league.summary, league.numbers]).toEqual([['live 0-0'], ['1:2']])
+    expect(league.store.alerts).toHaveLength(1)
+  },
+)
+
+test('case 7: the old game may linger in the feed, also after the remake has ended', () => {
+  const old = frame(1, { clock: 180 })
+  const league = new League()
+    .poll(old)
+    .poll(frame(2), old)
+    .poll(old, frame(2, { clock: 2400 }))
+  expect(league.numbers).toEqual(['1:2'])
+  league.pollFor(MINUTE, old).result(2, 'dire').pollFor(MINUTE, old)
+  expect([league.summary, league.numbers]).toEqual([['live 0-1'], ['1:2']])
+  expect(league.match.games[0]?.status).toBe('finished')
+})
+
+test('an older game that turns up beside a newer one is left out', () => {
+  const league = new League()
+    .poll(frame(2))
+    .poll(frame(1, { clock: 180 }), frame(2))
+  expect(league.numbers).toEqual(['1:2'])
+})
+
+test('a long game is a remake if it was not scored, or if the lobby repeats its score', () => {
+  expect(new League().play(1).result(1, null).poll(frame(2)).numbers).toEqual([
+    '1:2',
+  ])
+  const repeated = new League()
+    .play(3, undefined, { wins: [1, 1] })
+    .poll(frame(4, { wins: [1, 1] }))
+  expect(repeated.numbers).toEqual(['3:4'])
+})
+
+test('a game taken for a remake counts again once it has a winner', () => {
+  const league = new League()
+    .poll(frame(1, { clock: 180 }))
+    .outage(HOUR)
+    .poll(frame(2))
+    .result(1, 'dire')
+  expect([league.summary, league.numbers]).toEqual([
+    ['live 0-1'],
+    ['1:1', '2:2'],
+  ])
+})
+
+test('a game that the schedule passes over was remade', () => {
+  const league = new League()
+    .play(1)
+    .play(2)
+    .schedule([playedNode({ 2: A })])
+  expect([league.summary, league.numbers]).toEqual([['live 1-0'], ['1:2']])
+})
+
+test.each(['pollFor', 'outage'] as const)(
+  'case 8: one match across a break, and a new one later that day (%s)',
+  (wait) => {
+    const league = new League()
+      .play(1, 'radiant')
+      .pollFor(32 * MINUTE)
+      .play(2, 'dire', { wins: [1, 0] })
+    expect(league.summary).toEqual(['live 1-1'])
+    league[wait](3 * HOUR).poll(frame(3))
+    expect(league.summary).toEqual(['finished 1-1', 'live 0-0'])
+    expect(league.store.alerts).toEqual(league.store.series.map(({ id }) => id))
+  },
+)
+
+test('a rematch straight after a decided match is a new match', () => {
+  const league = new League()
+    .play(1, 'radiant', { bestOf: 1 })
+    .poll(frame(2, { bestOf: 1 }))
+  expect(league.summary).toEqual(['finished 1-0', 'live 0-0'])
+})
+
+test('a rematch that starts before the last result is in leaves that result to its own match', () => {
+  const league = new League()
+    .play(1, 'radiant')
+    .play(2, undefined, { wins: [1, 0] })
+    .poll(frame(3))
+  expect(league.result(2, 'radiant').summary).toEqual([
+    'finished 2-0',
+    'live 0-0',
+  ])
+})
+
+test('a match that closed in a very long break goes on, with no second alert', () => {
+  const league = new League().play(1, 'radiant').pollFor(2 * HOUR)
+  expect(league.summary).toEqual(['finished 1-0'])
+  expect(league.poll(frame(2, { wins: [1, 0] })).summary).toEqual(['live 1-0'])
+  expect(league.store.alerts).toHaveLength(1)
+})
+
+test('a host who corrects the best-of in game 2 reopens the match', () => {
+  const league = new League()
+    .play(1, 'radiant', { bestOf: 1 })
+    .poll(frame(2, { wins: [1, 0] }))
+  expect([league.summary, league.match.bestOf]).toEqual([['live 1-0'], 3])
+})
+
+test('a game joins the nearest scheduled match of its teams, and none that is days away', () => {
+  const nodes = [
+    node({ nodeId: '2', scheduledAt: START + 5 * HOUR }),
+    node({ scheduledAt: START + HOUR }),
+  ]
+  expect(new League().schedule(nodes).poll(frame(1)).summary).toEqual([
+    'scheduled 0-0',
+    'live 0-0',
+  ])
+  const far = [node({ scheduledAt: START + 7 * DAY })]
+  expect(
+    new League().schedule(far).poll(frame(1)).schedule(far).summary,
+  ).toEqual(['scheduled 0-0', 'live 0-0'])
+})
+
+test('a game that names a node fills its placeholder, but never takes a node of other teams', () => {
+  const named = frame(1, { nodeId: '1' })
+  const league = new League()
+    .schedule([node({ teamIds: [B, null] })])
+    .poll(named)
+  expect([league.match.teamA?.id, league.match.teamB?.id]).toEqual([B, A])
+  const other = new League().schedule([node({ teamIds: [A, C] })]).poll(named)
+  expect(other.summary).toEqual(['scheduled 0-0', 'live 0-0'])
+})
+
+test('a frame that gives a known game other teams changes nothing', () => {
+  const league = new League().poll(frame(1))
+  const before = league.match
+  expect(league.poll(frame(1, { teams: [C, B], clock: 60 })).match).toEqual(
+    before,
+  )
+})
+
+test('a game that cannot be tracked costs no other game', () => {
+  const league = new League()
+  const faults: Error[] = []
+  league.onFault = (error) => faults.push(error)
+  league.poll({ ...frame(1), spectators: NaN }, frame(2, { teams: [A, C] }))
+  expect([league.numbers, faults.length]).toEqual([['1:2'], 1])
+})
