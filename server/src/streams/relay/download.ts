@@ -1,22 +1,9 @@
+import { readAtMost } from '../../runtime/readAtMost'
 import { originError, type Download, type Location } from './origin'
 
 const TIMEOUT_MS = 8000
 /** What origins answer once a signed address has run out. */
 const EXPIRED_STATUSES = [401, 403, 404, 410]
-
-async function readAtMost(
-  body: AsyncIterable<Uint8Array>,
-  mostBytes: number,
-): Promise<Buffer | null> {
-  const chunks: Uint8Array[] = []
-  let length = 0
-  for await (const chunk of body) {
-    length += chunk.length
-    if (length > mostBytes) return null
-    chunks.push(chunk)
-  }
-  return Buffer.concat(chunks)
-}
 
 export const isWebAddress = (url: string): boolean =>
   /^https?:\/\//i.test(url) && URL.canParse(url)

@@ -1,9 +1,61 @@
 import type { Cast } from '@lmt/core/model/cast'
+import { useLocales } from 'expo-localization'
+import partition from 'lodash/partition'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { orderCasts } from '../../../functions/cast/order'
+import { useSettings } from '../../../hooks/useSettings'
+import { Notice } from '../../ui/Notice'
+import { Text } from '../../ui/Text'
+import { CastCard } from './CastCard'
+import { styles } from './styles'
 
-export function CastList(_props: {
+interface Props {
   matchId: string
   casts: Cast[]
-}): ReactNode {
-  return null
+}
+
+/** The Streams tab. */
+export function CastList({ matchId, casts }: Props): ReactNode {
+  const { t } = useTranslation()
+  // The phone's languages count even where the app does not speak them.
+  const languages = [
+    useSettings().language,
+    ...useLocales().map(({ languageCode }) => languageCode),
+  ].filter((language) => language !== null)
+  const [ofMatch, ofLeague] = partition(
+    orderCasts(casts, languages),
+    ({ matchedBy }) => matchedBy === 'teams',
+  )
+  const cardOf = (cast: Cast): ReactNode => (
+    <CastCard
+      key={cast.channel}
+      matchId={matchId}
+      cast={cast}
+    />
+  )
+  return (
+    <ScrollView contentContainerStyle={styles.list}>
+      {casts.length === 0 && (
+        <Notice
+          icon='live-tv'
+          message={t('streams.empty')}
+        />
+      )}
+      {ofMatch.map(cardOf)}
+      {ofLeague.length > 0 && (
+        <View style={styles.section}>
+          <Text
+            role='heading'
+            variant='strong'
+          >
+            {t('streams.fromLeague')}
+          </Text>
+          <Text variant='subtext'>{t('streams.fromLeagueNote')}</Text>
+        </View>
+      )}
+      {ofLeague.map(cardOf)}
+    </ScrollView>
+  )
 }

@@ -1,5 +1,26 @@
-import type { ReactNode } from 'react'
+import { useSyncExternalStore, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { usePlayer } from '../../../hooks/usePlayer'
+import { isAtMatch } from '../../../services/videoRoom'
+import { VideoRoom } from '../VideoRoom'
+import { AudioBar } from './AudioBar'
+import { styles } from './styles'
 
+/** Under every screen: the audio bar, or the docked video while its match is not on screen. */
 export function ListenBar(): ReactNode {
-  return null
+  const { session } = usePlayer()
+  const hasSlot = useSyncExternalStore(isAtMatch.subscribe, isAtMatch.get)
+  if (!session || (session.mode === 'watch' && hasSlot)) return null
+  return (
+    <SafeAreaView edges={['bottom', 'left', 'right']}>
+      <View style={styles.dock}>
+        {session.mode === 'listen' ? (
+          <AudioBar session={session} />
+        ) : (
+          <VideoRoom isDocked />
+        )}
+      </View>
+    </SafeAreaView>
+  )
 }

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import type { Session } from '../../../functions/cast/session'
+import { useTrouble } from '../../../hooks/player/useTrouble'
+import { theme } from '../../../themes'
+import { Text } from '../../ui/Text'
+import { styles } from './styles'
+
+interface Props {
+  session: Session
+  title: string
+  details: string[]
+}
+
+/** The two lines of a small player. Any trouble takes the place of the details. */
+export function CastCaption({ session, title, details }: Props): ReactNode {
+  const { t } = useTranslation()
+  const trouble = useTrouble(session)
+  return (
+    <View style={styles.caption}>
+      <Text
+        bold
+        dense
+        numberOfLines={1}
+      >
+        {title}
+      </Text>
+      <Text
+        dense
+        variant='subtext'
+        aria-live={trouble ? 'polite' : 'off'}
+        color={trouble ? theme.gold : undefined}
+        numberOfLines={trouble ? 2 : 1}
+        style={styles.details}
+      >
+        {trouble ? t(`streams.trouble.${trouble}`) : details.join(' · ')}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,85 @@
+import type { Cast } from '@lmt/core/model/cast'
+import { castUrls } from '@lmt/core/views/stream'
+import { openURL } from 'expo-linking'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { showSheet } from '../../../functions/cast/changes'
+import { isOver } from '../../../functions/cast/session'
+import { useCastText } from '../../../hooks/player/useCastText'
+import { useAccent } from '../../../hooks/useAccent'
+import { useOffline } from '../../../hooks/useOffline'
+import { useMatchSession, usePlayer } from '../../../hooks/usePlayer'
+import { LANGUAGE_NAMES } from '../../../resources/languageNames'
+import { Card } from '../../ui/Card'
+import { Chip } from '../../ui/Chip'
+import { Text } from '../../ui/Text'
+import { ModeButton } from './ModeButton'
+import { styles } from './styles'
+
+interface Props {
+  matchId: string
+  cast: Cast
+}
+
+export function CastCard({ matchId, cast }: Props): ReactNode {
+  const { t } = useTranslation()
+  const text = useCastText()
+  const accent = useAccent()
+  const offline = useOffline()
+  const { change } = usePlayer()
+  const session = useMatchSession(matchId)
+  const own =
+    session?.cast.channel === cast.channel && !isOver(session) ? session : null
+  const language =
+    LANGUAGE_NAMES.get(cast.language) ?? cast.language.toUpperCase()
+  return (
+    <Card
+      role='group'
+      aria-label={cast.channel}
+      edge={own ? accent : undefined}
+      style={styles.card}
+    >
+      <View style={styles.main}>
+        <View style={styles.about}>
+          <Text
+            variant='strong'
+            numberOfLines={1}
+          >
+            {cast.channel}
+          </Text>
+          <Text variant='subtext'>
+            {language} · {text.viewers(cast)}
+          </Text>
+        </View>
+        {cast.media === 'none' ? (
+          <Chip
+            role='link'
+            icon='open-in-new'
+            label={t('streams.openOnTwitch')}
+            disabled={offline}
+            onPress={() => void openURL(castUrls(cast.channel).pageUrl)}
+          />
+        ) : (
+          <View style={styles.modes}>
+            {(['watch', 'listen'] as const).map((mode) => (
+              <ModeButton
+                key={mode}
+                choice={{ matchId, cast, mode }}
+                session={own}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+      {own && (
+        <Chip
+          icon='sync'
+          label={t('streams.sync.title')}
+          style={styles.sync}
+          onPress={() => change(showSheet('sync'))}
+        />
+      )}
+    </Card>
+  )
+}

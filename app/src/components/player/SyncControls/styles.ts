@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native'
+
+export const styles = StyleSheet.create({
+  nudges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+})

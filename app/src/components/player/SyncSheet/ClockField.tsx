@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { TextInput, View } from 'react-native'
+import { parseClock } from '../../../functions/cast/clock'
+import { theme } from '../../../themes'
+import { Chip } from '../../ui/Chip'
+import { Text } from '../../ui/Text'
+import { styles } from './styles'
+
+interface Props {
+  remark: string | null
+  onSubmit(clockSec: number | null): void
+}
+
+export function ClockField({ remark, onSubmit }: Props): ReactNode {
+  const { t } = useTranslation()
+  const [typed, setTyped] = useState('')
+  const submit = (): void => onSubmit(parseClock(typed))
+  return (
+    <>
+      <Text bold>{t('streams.sync.clock')}</Text>
+      <View style={styles.row}>
+        <TextInput
+          aria-label={t('streams.sync.clock')}
+          value={typed}
+          placeholder='30:32'
+          placeholderTextColor={theme.subtext}
+          // Android has no such keypad and opens its usual one, which has the colon too.
+          keyboardType='numbers-and-punctuation'
+          keyboardAppearance='dark'
+          enterKeyHint='done'
+          autoComplete='off'
+          autoCorrect={false}
+          maxLength={12}
+          style={styles.field}
+          onChangeText={setTyped}
+          onSubmitEditing={submit}
+        />
+        <Chip
+          filled
+          icon='sync'
+          label={t('streams.sync.short')}
+          onPress={submit}
+        />
+      </View>
+      <Text
+        variant='subtext'
+        aria-live='polite'
+        color={remark ? theme.gold : undefined}
+      >
+        {remark ?? t('streams.sync.clockHint')}
+      </Text>
+    </>
+  )
+}

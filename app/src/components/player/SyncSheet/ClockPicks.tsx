@@ -1,0 +1,49 @@
+import { formatClock } from '@lmt/core/game/clock'
+import type { GameHeader } from '@lmt/core/model/series'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useTickingClock } from '../../../hooks/useTickingClock'
+import { Chip } from '../../ui/Chip'
+import { Text } from '../../ui/Text'
+import { styles } from './styles'
+
+/** From the clock on show, so that one pick leads to the next and none gives the future away. */
+const STEPS_BACK_SEC = [300, 120, 30, 10]
+
+interface Props {
+  game: GameHeader
+  onPick(clockSec: number): void
+}
+
+/** Running clocks, for the fan to tap the one that is nearest to the cast's. */
+export function ClockPicks({ game, onPick }: Props): ReactNode {
+  const { t } = useTranslation()
+  const shownSec = useTickingClock(game)
+  const steps = STEPS_BACK_SEC.filter((step) => step < shownSec)
+  if (steps.length === 0) return null
+  return (
+    <>
+      <Text
+        bold
+        style={styles.label}
+      >
+        {t('streams.sync.pick')}
+      </Text>
+      <View
+        role='group'
+        aria-label={t('streams.sync.pick')}
+        style={styles.row}
+      >
+        {steps.map((step) => (
+          <Chip
+            key={step}
+            label={formatClock(shownSec - step)}
+            style={styles.pick}
+            onPress={() => onPick(shownSec - step)}
+          />
+        ))}
+      </View>
+    </>
+  )
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import {
+  holdStats,
+  showSheet,
+  stopSyncing,
+  type Change,
+} from '../../../functions/cast/changes'
+import type { Session } from '../../../functions/cast/session'
+import { useCastMoment } from '../../../hooks/player/useCastMoment'
+import { useCastText } from '../../../hooks/player/useCastText'
+import { useAccent } from '../../../hooks/useAccent'
+import { MomentContext } from '../../../hooks/useMoment'
+import { useCastDelay, usePlayer } from '../../../hooks/usePlayer'
+import { Chip } from '../../ui/Chip'
+import { Text } from '../../ui/Text'
+import { Sheet } from '../Sheet'
+import { Nudges } from '../SyncControls/Nudges'
+import { ClockField } from './ClockField'
+import { ClockPicks } from './ClockPicks'
+import { styles } from './styles'
+import { useClockSync } from './useClockSync'
+
+export function SyncSheet({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation()
+  const text = useCastText()
+  const accent = useAccent()
+  const { change } = usePlayer()
+  const { delayMs, frozenAt } = useCastDelay(session.matchId)
+  const game = useCastMoment(session)?.games.at(-1)
+  const { syncTo, remark } = useClockSync(session)
+  const close = (): void => change(showSheet(null))
+  const finishWith = (action: Change): void => {
+    change(action)
+    close()
+  }
+  return (
+    <Sheet title={t('streams.sync.title')}>
+      <ClockField
+        remark={remark}
+        onSubmit={(clockSec) => syncTo(clockSec) && close()}
+      />
+      {game && (
+        <MomentContext value={{ lagMs: delayMs, frozenAt }}>
+          <ClockPicks
+            game={game}
+            onPick={syncTo}
+          />
+        </MomentContext>
+      )}
+      <Chip
+        icon='pause'
+        label={t('streams.sync.hold')}
+        onPress={() => finishWith(holdStats)}
+      />
+      <View style={styles.outcome}>
+        <Nudges>
+          <Text
+            bold
+            color={accent}
+            style={styles.delay}
+          >
+            {delayMs > 0
+              ? t('streams.sync.statsBehind', { span: text.span(delayMs) })
+              : t('streams.sync.live')}
+          </Text>
+        </Nudges>
+        <Chip
+          label={t('streams.sync.stop')}
+          disabled={delayMs === 0}
+          onPress={() => finishWith(stopSyncing)}
+        />
+      </View>
+    </Sheet>
+  )
+}

@@ -1,0 +1,27 @@
+/** Each language in its own words, so that its speakers find it. Others show as their code. */
+export const LANGUAGE_NAMES: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    ar: 'العربية',
+    cs: 'Čeština',
+    de: 'Deutsch',
+    en: 'English',
+    es: 'Español',
+    fr: 'Français',
+    id: 'Bahasa Indonesia',
+    it: 'Italiano',
+    ja: '日本語',
+    ko: '한국어',
+    ms: 'Bahasa Melayu',
+    pl: 'Polski',
+    pt: 'Português',
+    ro: 'Română',
+    ru: 'Русский',
+    sv: 'Svenska',
+    th: 'ไทย',
+    tl: 'Tagalog',
+    tr: 'Türkçe',
+    uk: 'Українська',
+    vi: 'Tiếng Việt',
+    zh: '中文',
+  }),
+)
