@@ -1,3 +1,4 @@
+import { UNCACHED } from '../api/cacheControl'
 import type { Context, Feature } from '../runtime/context'
 import { repeat } from '../runtime/repeat'
 import { installRoutes } from './installs/routes'
@@ -20,7 +21,7 @@ export function createAlerts(context: Context): Feature {
   return {
     async routes(app) {
       app.addHook('onRequest', async (_request, reply) => {
-        reply.header('cache-control', 'no-store')
+        reply.header('Cache-Control', UNCACHED)
       })
       await app.register(installRoutes, { db })
       if (isDemo) await app.register(demoRelayRoutes, { db })
