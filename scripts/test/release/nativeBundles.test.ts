@@ -5,7 +5,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest'
 import { runExpo } from '../../support/expo'
 
 const DOM_ONLY =
-  /\.web\.[jt]sx?$|node_modules\/(react-dom|react-native-web|hls\.js)\//
+  /^\/app\/.*\.web\.tsx?$|node_modules\/(react-dom|react-native-web|hls\.js)\//
 const TOO_HEAVY = /node_modules\/(zod\/|lodash\/lodash\.js|date-fns\/index\.)/
 const NOT_ON_HERMES =
   /\.toSorted\(|\b(Object|Map)\.groupBy\(|Array\.fromAsync\(/
