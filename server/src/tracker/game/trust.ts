@@ -5,10 +5,11 @@ import {
   type BuildingKey,
 } from '@lmt/core/game/buildings'
 import type { GameDetail, Player } from '@lmt/core/model/game'
-import { SIDES, type GameHeader } from '@lmt/core/model/series'
+import { SIDES } from '@lmt/core/model/series'
 import groupBy from 'lodash/groupBy'
 import sumBy from 'lodash/sumBy'
 import type { FramePlayer, Scoreboard } from '../../sources/frames'
+import type { TrackedGame } from './advance'
 import { OUTAGE_SEC } from './interval'
 
 /** More than this do not fall within one poll. */
@@ -54,20 +55,15 @@ function hasZeroedMask(
 }
 
 /**
- * An older frame never has more last hits. One that has, with a clock that fits the minutes that we
- * saw, shows that it was our own clock that a junk frame threw forward.
+ * An older frame never has more last hits. One that has, when we watched no minute pass after its
+ * clock, shows that it was our own clock that a junk frame threw forward.
  */
-function correctsOurClock(
-  board: Scoreboard,
-  { graph, players }: GameDetail,
-): boolean {
-  const laterMinutes = graph.filter(
-    ({ minute }) => minute * 60 > board.clockSec,
-  )
+function correctsOurClock(board: Scoreboard, { header, detail }: TrackedGame): boolean {
+  const watchedSecs = detail.graph.map(({ minute }) => minute * 60).filter((sec) => sec !== header.clockSec)
   return (
-    board.clockSec > 0 &&
-    laterMinutes.length <= 1 &&
-    sumBy(linesOn(board), 'lastHits') > sumBy(players, 'lastHits')
+    header.clockSec - board.clockSec > OUTAGE_SEC &&
+    board.clockSec > (watchedSecs.at(-1) ?? 0) &&
+    sumBy(linesOn(board), 'lastHits') > sumBy(detail.players, 'lastHits')
   )
 }
 
@@ -84,7 +80,7 @@ function followsDraft(
 
 export function isBelievable(
   board: Scoreboard | null,
-  held: { header: GameHeader; detail: GameDetail } | null,
+  held: TrackedGame | null,
 ): boolean {
   const wasUnderWay =
     held !== null &&
@@ -95,11 +91,7 @@ export function isBelievable(
 
   const { header, detail } = held
   const elapsedSec = Math.floor(board.clockSec) - header.clockSec
-  if (
-    elapsedSec < 0 &&
-    !(elapsedSec < -OUTAGE_SEC && correctsOurClock(board, detail))
-  )
-    return false
+  if (elapsedSec < 0 && !correctsOurClock(board, held)) return false
   if (detail.players.some(isInPlay) && !linesOn(board).some(isInPlay))
     return false
   return !hasZeroedMask(board, detail.fallenBuildings, elapsedSec > OUTAGE_SEC)
