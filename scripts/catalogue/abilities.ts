@@ -87,8 +87,9 @@ export function skillsOf(heroKey: string): {
       .slice(0, ULTIMATE_SLOT)
       .filter((key) => levelsOf(key) >= BASIC_LEVELS),
     ultimates: slots
-      .slice(ULTIMATE_SLOT, ULTIMATE_SLOT + 1)
-      .filter((key) => levelsOf(key) > 1),
+      .slice(ULTIMATE_SLOT)
+      .filter((key) => levelsOf(key) > 1)
+      .slice(0, 1),
   }
 }
 

@@ -11,16 +11,23 @@ export interface Ability {
   skillId: number
 }
 
+const ABILITIES = new Map(
+  Object.entries(abilityRows).map(
+    ([key, [name, kind, twinOfId]]): [number, Ability] => {
+      const id = Number(key)
+      return [
+        id,
+        {
+          id,
+          name,
+          isTalent: kind === 'talent',
+          isUltimate: kind === 'ultimate',
+          skillId: twinOfId ?? id,
+        },
+      ]
+    },
+  ),
+)
+
 /** Knows what points are spent on, and not innate or granted abilities. */
-export function abilityOf(id: number): Ability | undefined {
-  const row = abilityRows[id]
-  if (!row) return undefined
-  const [name, kind, skillId = id] = row
-  return {
-    id,
-    name,
-    isTalent: kind === 'talent',
-    isUltimate: kind === 'ultimate',
-    skillId,
-  }
-}
+export const abilityOf = (id: number): Ability | undefined => ABILITIES.get(id)

@@ -1,8 +1,8 @@
 // One game of GetLiveLeagueGames. The bounds are far beyond any real game: they catch junk.
 import { z } from 'zod'
+import { shortName } from './fields'
 
 const DAY_SEC = 86_400
-const NAME_LENGTH = 64
 
 const id = z.int().nonnegative()
 const tally = z.int().min(0).max(100_000)
@@ -13,15 +13,6 @@ const timer = z
   .max(DAY_SEC)
   .transform((sec) => Math.max(sec, 0))
 const slotItem = z.int().min(-1)
-
-/** Steam names are any text, control characters and half characters included. */
-const name = z
-  .string()
-  .transform((text) =>
-    [...text.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ').trim()]
-      .slice(0, NAME_LENGTH)
-      .join(''),
-  )
 
 const player = z.object({
   player_slot: id,
@@ -69,7 +60,7 @@ const side = z.object({
 })
 
 const team = z
-  .object({ team_id: id.default(0), team_name: name.default('') })
+  .object({ team_id: id.default(0), team_name: shortName.default('') })
   .optional()
 
 export const gameIdSchema = z.object({ match_id: z.int().positive() })
@@ -94,7 +85,7 @@ export const liveGameSchema = gameIdSchema.extend({
   dire_series_wins: tally.default(0),
   spectators: id.default(0),
   players: z
-    .array(z.object({ account_id: id.default(0), name: name.default('') }))
+    .array(z.object({ account_id: id.default(0), name: shortName.default('') }))
     .default([]),
   scoreboard: z
     .object({

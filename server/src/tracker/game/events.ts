@@ -45,9 +45,10 @@ export function withEvents(
     ),
     players: is.players.map((player) => {
       const change = changes.find((other) => other.is === player)
-      return change
-        ? { ...player, kdaMarks: advanceKdaMarks(change, kills, interval) }
-        : player
+      const kdaMarks = change
+        ? advanceKdaMarks(change, kills, interval)
+        : player.kdaMarks
+      return kdaMarks === player.kdaMarks ? player : { ...player, kdaMarks }
     }),
   }
 }

@@ -1,41 +1,17 @@
 import type { Player } from '@lmt/core/model/game'
-import { SIDES, type Side } from '@lmt/core/model/series'
-import sortBy from 'lodash/sortBy'
+import { SIDES } from '@lmt/core/model/series'
 import type { FramePlayer, Scoreboard } from '../../sources/frames'
-import { boughtBack } from './buybacks'
 import { heldHero } from './changes'
 import type { Interval } from './interval'
-import { advanceNetWorths } from './minutes'
-import { advancePurchases } from './purchases'
-import { advanceSkills } from './skills'
+import { advancePlayer } from './player'
 import { isInPlay } from './trust'
 
-function advancePlayer(
-  was: Player | undefined,
-  line: FramePlayer,
-  side: Side,
-  interval: Interval,
-): Player {
-  const { abilities: _, ...figures } = line
-  // A hero who is new to us has a known history only if the game has just begun.
-  const isWatched =
-    interval.isWatched && (was !== undefined || interval.fromSec === 0)
-  const is: Player = {
-    ...figures,
-    side,
-    boughtBackAtSec: was?.boughtBackAtSec ?? null,
-    purchases: advancePurchases(was, line, isWatched ? interval.toSec : null),
-    skills: advanceSkills(was?.skills ?? [], line, isWatched),
-    kdaMarks: was?.kdaMarks ?? [],
-    netWorthByMinute: advanceNetWorths(was, line.netWorth, {
-      ...interval,
-      isWatched,
-    }),
-  }
-  return was && boughtBack({ was, is }, interval)
-    ? { ...is, boughtBackAtSec: interval.toSec }
-    : is
-}
+const isListed = (player: Player, lines: FramePlayer[]): boolean =>
+  lines.some(
+    (line) =>
+      isInPlay(line) &&
+      (line.slot === player.slot || line.heroId === player.heroId),
+  )
 
 /** A player who drops out of a frame, or comes zeroed, keeps the line that we hold: the totals must not dip. */
 export function advancePlayers(
@@ -45,26 +21,25 @@ export function advancePlayers(
   proNames: ReadonlyMap<string, string>,
 ): Player[] {
   return SIDES.flatMap((side) => {
-    const lines = board[side].players
-    const kept = held.filter(
-      (player) =>
-        player.side === side &&
-        isInPlay(player) &&
-        !lines.some(
-          (line) =>
-            isInPlay(line) &&
-            (line.slot === player.slot || line.heroId === player.heroId),
-        ),
+    const playing = held.filter(
+      (player) => player.side === side && isInPlay(player),
     )
-    const advanced = lines
+    const kept = playing.filter(
+      (player) => !isListed(player, board[side].players),
+    )
+    // Heroes are settled at the horn, so after it a stranger in a slot must not wipe that slot's history.
+    const settled = interval.fromSec > 0 ? playing : []
+    const advanced = board[side].players
       .filter((line) => kept.every(({ slot }) => slot !== line.slot))
       .map((line) => {
-        const was = heldHero(held, { side, heroId: line.heroId })
+        const was =
+          heldHero(held, { side, heroId: line.heroId }) ??
+          settled.find(({ slot }) => slot === line.slot)
         // A player who disconnects leaves the lobby's list of names.
         const name =
           proNames.get(line.accountId) || line.name || (was?.name ?? '')
-        return advancePlayer(was, { ...line, name }, side, interval)
+        return advancePlayer(was, line, { side, name }, interval)
       })
-    return sortBy([...advanced, ...kept], 'slot')
+    return [...advanced, ...kept].sort((a, b) => a.slot - b.slot)
   })
 }

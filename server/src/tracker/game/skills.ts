@@ -36,12 +36,13 @@ function chosenRanks({ heroId, level, abilities }: FramePlayer): Rank[] {
 }
 
 function newPoints(held: SkillPoint[], line: FramePlayer): number[] {
-  const points = chosenRanks(line).flatMap(({ abilityId, level }) => {
-    const spent = held.filter((point) => point.abilityId === abilityId).length
-    return Array<number>(Math.max(Math.min(level, line.level) - spent, 0)).fill(
-      abilityId,
-    )
-  })
+  const points: number[] = []
+  for (const { abilityId, level } of chosenRanks(line)) {
+    const spent = sumBy(held, (point) => Number(point.abilityId === abilityId))
+    for (let rank = spent; rank < Math.min(level, line.level); rank++)
+      points.push(abilityId)
+  }
+  if (points.length === 0) return points
   // Items can add ranks, but a hero has only a point a level. Talents are free.
   const unspent =
     line.level - held.filter(({ abilityId }) => !isTalent(abilityId)).length

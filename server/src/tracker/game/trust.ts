@@ -2,6 +2,7 @@
 import {
   BUILDING_KEYS,
   buildingOf,
+  type Building,
   type BuildingKey,
 } from '@lmt/core/game/buildings'
 import type { GameDetail, Player } from '@lmt/core/model/game'
@@ -37,6 +38,17 @@ export const isInPlay = ({
   netWorth,
 }: Pick<Player, 'level' | 'netWorth'>): boolean => level > 0 && netWorth !== 0
 
+/** Some tower still stands, and no side has lost its barracks from behind a tier 3 tower. */
+const couldBeSiege = (standing: Building[]): boolean =>
+  standing.some(({ kind }) => kind === 'tower') &&
+  standing.every(
+    ({ side, rank }) =>
+      rank !== 't3' ||
+      standing.some(
+        (other) => other.side === side && other.kind === 'barracks',
+      ),
+  )
+
 /** A mask of 0 is real only at the end of a siege that we saw, or may have missed. */
 function hasZeroedMask(
   board: Scoreboard,
@@ -44,22 +56,25 @@ function hasZeroedMask(
   mayHaveMissed: boolean,
 ): boolean {
   const standing = standingOn(board)
-  const zeroed = MASKS.filter(
+  const isZeroed = MASKS.some(
     (mask) =>
       !mask.some((key) => standing.includes(key)) &&
       mask.filter((key) => !fallen.includes(key)).length > LAST_BUILDINGS,
   )
-  const isOneSideLost =
-    new Set(zeroed.flat().map((key) => buildingOf(key).side)).size === 1
-  return zeroed.length > 0 && !(mayHaveMissed && isOneSideLost)
+  return isZeroed && !(mayHaveMissed && couldBeSiege(standing.map(buildingOf)))
 }
 
 /**
  * An older frame never has more last hits. One that has, when we watched no minute pass after its
  * clock, shows that it was our own clock that a junk frame threw forward.
  */
-function correctsOurClock(board: Scoreboard, { header, detail }: TrackedGame): boolean {
-  const watchedSecs = detail.graph.map(({ minute }) => minute * 60).filter((sec) => sec !== header.clockSec)
+function correctsOurClock(
+  board: Scoreboard,
+  { header, detail }: TrackedGame,
+): boolean {
+  const watchedSecs = detail.graph
+    .map(({ minute }) => minute * 60)
+    .filter((sec) => sec !== header.clockSec)
   return (
     header.clockSec - board.clockSec > OUTAGE_SEC &&
     board.clockSec > (watchedSecs.at(-1) ?? 0) &&

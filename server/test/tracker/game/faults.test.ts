@@ -1,4 +1,5 @@
-import { gamePhase } from '@lmt/core/game/clock'
+import { BUILDING_KEYS } from '@lmt/core/game/buildings'
+import { gameHeaderView } from '@lmt/core/views/match'
 import { SIDES } from '@lmt/core/model/series'
 import { describe, expect, test } from 'vitest'
 import { advanceGame } from '../../../src/tracker/game/advance'
@@ -16,7 +17,10 @@ const midGame = () =>
     .at(595, (s) => s.kill(1, 6).raze('dire_top_t1'))
     .until(655)
 const goOn = (script: GameScript) =>
-  script.at(665, (s) => (s.hero(1).lastHits += 1)).at(670, (s) => s.kill(2, 7)).until(730)
+  script
+    .at(665, (s) => (s.hero(1).lastHits += 1))
+    .at(670, (s) => s.kill(2, 7))
+    .until(730)
 const noMasks = (s: GameScript) =>
   SIDES.forEach((side) => (s.board[side].standing = []))
 const noFigures = (s: GameScript) =>
@@ -102,14 +106,13 @@ test('case 14: frames 1, 2, a restart, then frames 2, 3 log each event once', ()
 
 test('case 15: a clock that stands still for 90 s is Paused, and repeats no minute', () => {
   const script = gameFrom(595).at(600)
-  const phase = () =>
-    gamePhase(script.game.header, script.game.header.updatedAt + 1000)
+  const isPaused = () => gameHeaderView('match', script.game.header).paused
   script.at(600).at(600)
-  expect(phase()).toBe('live')
+  expect(isPaused()).toBe(false)
   for (let poll = 0; poll < 16; poll++) script.at(600)
-  expect(phase()).toBe('paused')
+  expect(isPaused()).toBe(true)
   script.at(605)
-  expect(phase()).toBe('live')
+  expect(isPaused()).toBe(false)
   expect(script.game.detail.graph.map(({ minute }) => minute)).toEqual([10])
 })
 
@@ -118,4 +121,21 @@ test('the wait before the horn is no pause', () => {
     status: 'live',
     stillDeliveries: 0,
   })
+})
+
+test("a wrong hero in one frame does not wipe a player's history", () => {
+  const script = gameFrom(600)
+    .at(605, (s) => (s.hero(1).items = slotsOf(1)))
+    .junk(610, (s) => (s.hero(1).heroId = 99))
+    .at(615)
+  expect(script.log()).toMatchObject([
+    { type: 'purchase', heroId: 1, atSec: 605 },
+  ])
+})
+
+test('a game can be joined after both sides have lost their barracks', () => {
+  const script = gameFrom(4000, (s) =>
+    s.raze(...BUILDING_KEYS.filter((key) => !key.endsWith('t4'))),
+  )
+  expect(script.game.detail.fallenBuildings).toHaveLength(30)
 })
