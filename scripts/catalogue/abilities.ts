@@ -1,4 +1,4 @@
-import type { AbilityRow, TalentRow } from '@lmt/core/catalogue/rows'
+import type { AbilityRow, TalentRow } from '../../core/src/catalogue/rows'
 import { abilities, ability_ids, hero_abilities } from 'dotaconstants'
 
 interface SourceAbility {

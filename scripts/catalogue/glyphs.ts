@@ -1,5 +1,5 @@
 import { icons } from '@iconify-json/game-icons'
-import type { ItemRow } from '@lmt/core/catalogue/rows'
+import type { ItemRow } from '../../core/src/catalogue/rows'
 
 /** For the map and the log. */
 const OTHER_GLYPHS = [

@@ -1,4 +1,4 @@
-import type { HeroRow, TalentRow } from '@lmt/core/catalogue/rows'
+import type { HeroRow, TalentRow } from '../../core/src/catalogue/rows'
 import { heroes } from 'dotaconstants'
 import { abilityId, skillsOf, talentRow } from './abilities'
 

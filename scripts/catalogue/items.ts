@@ -1,4 +1,4 @@
-import type { ItemKind, ItemRow } from '@lmt/core/catalogue/rows'
+import type { ItemKind, ItemRow } from '../../core/src/catalogue/rows'
 import { items } from 'dotaconstants'
 import tintsByGlyph from './itemLooks.json'
 
