@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { parse } from 'dotenv'
+import mapKeys from 'lodash/mapKeys'
 import type { Environment } from './settings'
 import { StartError } from './startError'
 
@@ -14,5 +15,5 @@ export async function readEnvFile(path: string): Promise<Environment> {
   // PowerShell's `>` writes UTF-16. Read as UTF-8 it sets nothing, and the demo would start.
   if (text.includes('\0'))
     throw new StartError(`${path} must be saved as UTF-8`)
-  return parse(text)
+  return mapKeys(parse(text), (_value, name) => name.toUpperCase())
 }

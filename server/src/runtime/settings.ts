@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs'
+import { basename } from 'node:path'
 import { z } from 'zod'
 import { StartError } from './startError'
 
@@ -39,7 +41,14 @@ const settingsSchema = z.object({
   TWITCH_API_URL: baseUrl.default('https://api.twitch.tv/helix'),
   TWITCH_AUTH_URL: baseUrl.default('https://id.twitch.tv/oauth2'),
   SOURCE_POLL_MS: wholeNumber(1, 600_000).default(5000),
-  MEDIA_RESOLVER: z.string().optional(),
+  MEDIA_RESOLVER: z
+    .string()
+    // A bare name is looked up on the PATH when it is run.
+    .refine(
+      (path) => path === basename(path) || existsSync(path),
+      'must be the path of a program, with no arguments',
+    )
+    .optional(),
   PUSH_WEBHOOK_URL: webUrl.optional(),
   FEATURED_LEAGUE_ID: z
     .string()
@@ -61,7 +70,7 @@ export const SETTING_NAMES = settingsSchema.keyof().options
 function conflictIn(settings: Settings): string | null {
   if (
     settings.SOURCE_POLL_MS < FASTEST_REAL_POLL_MS &&
-    settings.STEAM_API_URL === VALVE_API_URL
+    new URL(settings.STEAM_API_URL).host === new URL(VALVE_API_URL).host
   )
     return `SOURCE_POLL_MS must be at least ${FASTEST_REAL_POLL_MS} unless STEAM_API_URL names another server than Valve's`
   if (settings.TWITCH_CLIENT_ID && !settings.TWITCH_CLIENT_SECRET)
