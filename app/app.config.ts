@@ -7,6 +7,12 @@ const APP_ID = process.env.APP_ID ?? 'org.livematchtracker.app'
 /** The backend's address on phones. The web build leaves it unset and uses its own origin. */
 const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '') || undefined
 
+const isNativeBuild = process.argv.some((arg) =>
+  /^(prebuild|run:\w+)$/.test(arg),
+)
+if ((apiUrl || isNativeBuild) && !/^https?:\/\/\S+$/i.test(apiUrl ?? ''))
+  throw new Error("API_URL must be the backend's http:// or https:// address")
+
 const config: ExpoConfig = {
   name: 'Live Match Tracker',
   slug: 'live-match-tracker',

@@ -1,28 +1,31 @@
-import { spawn, type ChildProcess } from 'node:child_process'
-import { once } from 'node:events'
+// Expo's command line, run on the app with no call to Expo's servers.
+import { execFile, spawn, type ChildProcess } from 'node:child_process'
 import { createRequire } from 'node:module'
-import { resolve } from 'node:path'
+import { promisify } from 'node:util'
+import { packagePath } from '../../server/src/paths'
 
-const APP_DIR = resolve(import.meta.dirname, '../../app')
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli')
 
-/** Runs Expo's command line on the app, with no call to Expo's servers. */
-export function startExpo(
-  args: string[],
-  env: NodeJS.ProcessEnv,
-): ChildProcess {
+type Env = NodeJS.ProcessEnv
+
+const inApp = (env: Env): { cwd: string; env: Env } => ({
+  cwd: packagePath('app'),
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+})
+
+/** Hands it the terminal. */
+export function startExpo(args: string[], env: Env): ChildProcess {
   return spawn(process.execPath, [CLI, ...args], {
-    cwd: APP_DIR,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    ...inApp(env),
     stdio: 'inherit',
   })
 }
 
-export async function runExpo(
-  args: string[],
-  env: NodeJS.ProcessEnv = {},
-): Promise<void> {
-  const [status] = await once(startExpo(args, { CI: '1', ...env }), 'exit')
-  if (status !== 0)
-    throw new Error(`expo ${args[0]} ended with status ${status}`)
+/** Quiet, unless it fails: the error then holds its output. */
+export async function runExpo(args: string[], env: Env = {}): Promise<void> {
+  await promisify(execFile)(
+    process.execPath,
+    [CLI, ...args],
+    inApp({ CI: '1', ...env }),
+  )
 }

@@ -55,7 +55,9 @@ describe('the generated native config', () => {
       await cp(path, join(root, path), { recursive: true })
     await symlink(resolve('node_modules'), join(root, 'node_modules'))
     const app = join(root, 'app')
-    await runExpo(['prebuild', app, '--no-install'])
+    await runExpo(['prebuild', app, '--no-install'], {
+      API_URL: 'https://tracker.example',
+    })
     manifest = await readFile(
       join(app, 'android/app/src/main/AndroidManifest.xml'),
       'utf8',
@@ -64,6 +66,13 @@ describe('the generated native config', () => {
   }, 180_000)
 
   afterAll(() => rm(root, { recursive: true }))
+
+  it('is refused without the address of a backend', async () => {
+    const args = ['prebuild', join(root, 'app'), '--no-install']
+    await expect(runExpo(args, { API_URL: '' })).rejects.toThrow(
+      'API_URL must be',
+    )
+  })
 
   it('keeps audio playing in the background', () => {
     expect(plist).toMatch(
