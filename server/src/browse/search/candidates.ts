@@ -1,19 +1,22 @@
 // The database narrows a search to its likeliest names, which are then ranked with more care.
-import { TIERS } from '@lmt/core/model/series'
 import { searchKey } from '@lmt/core/text/words'
 import { sql, type Expression, type SqlBool } from 'kysely'
+import uniq from 'lodash/uniq'
 import type { LeagueInfo, TeamInfo } from '../../sources/source'
 import type { Db } from '../../store/database'
 import { leagueOfRow, teamOfRow } from '../../store/directory'
 import { termsOf } from './terms'
 
-const MOST_CANDIDATES = 150
+const MOST_CANDIDATES = 100
+const TIER_PLACE = sql`case tier when 'premium' then 3 when 'professional' then 2 else 1 end`
 
 /** Terms hold only letters and digits, so none is a wildcard. Text with neither is sought as it is. */
 function holds(column: string, text: string): Expression<SqlBool> {
-  const patterns = termsOf(text).map((term) => `%${term}%`)
-  return patterns.length > 0
-    ? sql`${sql.ref(column)} like all(${patterns})`
+  const tests = uniq(termsOf(text)).map(
+    (term) => sql`${sql.ref(column)} like ${`%${term}%`}`,
+  )
+  return tests.length > 0
+    ? sql`(${sql.join(tests, sql` and `)})`
     : sql`strpos(name, ${text}) > 0`
 }
 
@@ -31,7 +34,7 @@ export async function teamCandidates(
     .orderBy(
       sql`case
         when tag_key = ${key} or strpos(${searchKey(search)}, search_key) > 0 then 0
-        when tag_key ^@ ${key} or search_key ^@ ${key} or search_key ^@ ${`team${key}`} then 1
+        when tag_key like ${`${key}%`} or search_key like ${`${key}%`} or search_key like ${`team${key}%`} then 1
         else 2 end`,
     )
     .orderBy(sql`octet_length(search_key)`)
@@ -49,14 +52,14 @@ export async function leagueCandidates(
     .selectAll()
     .where(holds('search_key', text))
     .orderBy(sql`search_key = ${searchKey(text)}`, 'desc')
-    .orderBy(sql`array_position(${[...TIERS]}::text[], tier)`, 'desc')
+    .orderBy(TIER_PLACE, 'desc')
     .orderBy('starts_at', 'desc')
     .limit(MOST_CANDIDATES)
     .execute()
   return rows.map(leagueOfRow)
 }
 
-/** By team id, the best tier of its latest matches as a place in TIERS: it tells a famous team from its namesakes. */
+/** By team id, the best tier of its latest matches from 1 for amateur: it tells a famous team from its namesakes. */
 export async function teamTiers(
   db: Db,
   teams: TeamInfo[],
@@ -66,7 +69,7 @@ export async function teamTiers(
       order by scheduled_at desc limit 1)`
   const { rows } = await sql<{ id: string; place: number }>`
     select team.id, (
-      select coalesce(max(array_position(${[...TIERS]}::text[], tier)), 0) from leagues
+      select coalesce(max(${TIER_PLACE}), 0) from leagues
       where id in (${latestAs('team_a_id')}, ${latestAs('team_b_id')})
     ) as place
     from unnest(${teams.map(({ id }) => id)}::text[]) as team (id)`.execute(db)

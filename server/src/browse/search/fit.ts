@@ -16,9 +16,19 @@ function wordsFit(terms: string[], words: string[]): number {
     : FIT.inside
 }
 
-/** The better fit of a name and, for a team, its tag. */
-export const fit = (
-  terms: string[],
-  { name, tag = '' }: { name: string; tag?: string },
-): number =>
-  Math.min(wordsFit(terms, termsOf(name)), wordsFit(terms, termsOf(tag)))
+export type Fitted<T> = T & { fit: number }
+
+/** Splits each name and tag once. The result rates them all against any terms, by the better of the two. */
+export function fitter<T extends { name: string; tag?: string }>(
+  candidates: T[],
+): (terms: string[]) => Fitted<T>[] {
+  const split = candidates.map((one) => ({
+    one,
+    spellings: [termsOf(one.name), termsOf(one.tag ?? '')],
+  }))
+  return (terms) =>
+    split.map(({ one, spellings }) => ({
+      ...one,
+      fit: Math.min(...spellings.map((words) => wordsFit(terms, words))),
+    }))
+}

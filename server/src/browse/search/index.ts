@@ -5,8 +5,8 @@ import { z } from 'zod'
 import type { LeagueInfo, TeamInfo } from '../../sources/source'
 import type { Db } from '../../store/database'
 import { anyOf, between, matchesOf, ofLeagues, ofTeams } from '../matchesOf'
-import { FIT } from './fit'
-import { findLeagues, findTeams, type Fitted } from './names'
+import { FIT, type Fitted } from './fit'
+import { findLeagues, findTeams } from './names'
 import { findRivals } from './rivals'
 
 const QUOTA = { live: 5, scheduled: 5, finished: 20 }
@@ -37,16 +37,19 @@ export async function search(db: Db, text: string): Promise<Found> {
   // The matches of the best-fitting names come first. Looser ones only fill a short list.
   let matches: Series[] = []
   for (let level = FIT.whole; level < FIT.none; level++) {
-    if (matches.length >= ENOUGH_MATCHES) break
     const ids = (named: Fitted<{ id: string }>[]): string[] =>
       named.filter(({ fit }) => fit <= level).map(({ id }) => id)
-    const scopes = [
+    const pairs = rivals
+      .map(([left, right]) => [ids(left), ids(right)] as const)
+      .filter((sides) => sides.every((side) => side.length > 0))
+    if (ids(teams).length + ids(leagues).length + pairs.length === 0) continue
+    const scope = anyOf([
       ofTeams(ids(teams)),
       ofLeagues(ids(leagues)),
-      ...rivals.map(([left, right]) => between(ids(left), ids(right))),
-    ]
-    const found = await matchesOf(db, anyOf(scopes), QUOTA)
-    matches = unionBy(matches, found, 'id')
+      ...pairs.map((sides) => between(...sides)),
+    ])
+    matches = unionBy(matches, await matchesOf(db, scope, QUOTA), 'id')
+    if (matches.length >= ENOUGH_MATCHES) break
   }
   return { teams, leagues, matches }
 }

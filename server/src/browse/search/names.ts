@@ -1,30 +1,27 @@
 import { TIERS } from '@lmt/core/model/series'
 import orderBy from 'lodash/orderBy'
+import sortBy from 'lodash/sortBy'
 import type { LeagueInfo, TeamInfo } from '../../sources/source'
 import type { Db } from '../../store/database'
 import { leagueCandidates, teamCandidates, teamTiers } from './candidates'
-import { fit } from './fit'
+import { FIT, fitter, type Fitted } from './fit'
 import { termsOf } from './terms'
 
 const MOST_TEAMS = 10
 const MOST_LEAGUES = 10
-
-export type Fitted<T> = T & { fit: number }
-
-export const fitted = <T extends { name: string }>(
-  terms: string[],
-  candidates: T[],
-): Fitted<T>[] => candidates.map((one) => ({ ...one, fit: fit(terms, one) }))
 
 /** Best fit first, then the team that plays at the higher tier, then the shorter name. */
 export async function findTeams(
   db: Db,
   text: string,
 ): Promise<Fitted<TeamInfo>[]> {
-  const teams = await teamCandidates(db, text)
-  const tiers = await teamTiers(db, teams)
+  const rate = fitter(await teamCandidates(db, text))
+  const teams = sortBy(rate(termsOf(text)), 'fit')
+  const worstShown = teams[MOST_TEAMS - 1]?.fit ?? FIT.none
+  const contenders = teams.filter((team) => team.fit <= worstShown)
+  const tiers = await teamTiers(db, contenders)
   return orderBy(
-    fitted(termsOf(text), teams),
+    contenders,
     ['fit', ({ id }) => tiers.get(id), 'name.length', 'name', 'id'],
     ['asc', 'desc'],
   ).slice(0, MOST_TEAMS)
@@ -35,8 +32,9 @@ export async function findLeagues(
   db: Db,
   text: string,
 ): Promise<Fitted<LeagueInfo>[]> {
+  const rate = fitter(await leagueCandidates(db, text))
   return orderBy(
-    fitted(termsOf(text), await leagueCandidates(db, text)),
+    rate(termsOf(text)),
     ['fit', ({ tier }) => TIERS.indexOf(tier), 'startsAt', 'id'],
     ['asc', 'desc', 'desc'],
   ).slice(0, MOST_LEAGUES)

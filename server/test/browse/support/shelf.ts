@@ -1,11 +1,12 @@
 import { EMPTY_MATCH, revise } from '@lmt/core/feed/fold'
+import type { Series } from '@lmt/core/model/series'
 import { createApp } from '../../../src/api/app'
 import { createBrowse } from '../../../src/browse'
 import { packagePath } from '../../../src/paths'
 import { openTestContext } from '../../support/backend'
 
-function changeOf(series) {
-  const revision = revise(EMPTY_MATCH, { series, game: null }, Date.now())
+function changeOf(series: Series) {
+  const revision = revise(EMPTY_MATCH, { series, game: null }, Date.now())!
   return {
     state: revision.state,
     revisions: [revision],
@@ -20,16 +21,17 @@ export async function openShelf(env = {}) {
   const foundation = await openTestContext({ env })
   const features = [createBrowse(foundation.context)]
   const app = await createApp(foundation, features, packagePath('dist/web'))
-  const get = (url, query = undefined) => app.inject({ url, query })
+  const get = (url: string, query?: Record<string, string>) =>
+    app.inject({ url, query })
   return {
     foundation,
     get,
-    async json(url, query = undefined) {
+    async json(url: string, query?: Record<string, string>) {
       const reply = await get(url, query)
       if (reply.statusCode !== 200) throw new Error(`${url}: ${reply.body}`)
       return reply.json()
     },
-    store: ({ matches = [], ...names }) =>
+    store: ({ matches = [] as Series[], ...names }) =>
       foundation.commit({ ...names, matches: matches.map(changeOf) }),
     async close() {
       await app.close()
