@@ -7,8 +7,10 @@ const HOUR_MS = 3_600_000
 const RECENT = { route: '/matches?status=finished' }
 const UPCOMING = { route: '/matches?status=scheduled' }
 
-const cards = (page: Page, name: RegExp | string = / versus /) => page.getByRole('button', { name })
-const heading = (page: Page, name: RegExp | string) => page.getByRole('heading', { name, exact: true })
+const cards = (page: Page, name: RegExp | string = / versus /) =>
+  page.getByRole('button', { name })
+const heading = (page: Page, name: RegExp | string) =>
+  page.getByRole('heading', { name, exact: true })
 
 /** The addresses that the page asks for from now on. */
 function watchRequests(page: Page, pattern: RegExp) {
@@ -19,7 +21,11 @@ function watchRequests(page: Page, pattern: RegExp) {
   return urls
 }
 
-test('acceptance check 11: a match finished 3 days ago is in Recent, and opens without polling', async ({ page, source, standIn }) => {
+test('acceptance check 11: a match finished 3 days ago is in Recent, and opens without polling', async ({
+  page,
+  source,
+  standIn,
+}) => {
   source.addFinishedMatch({ daysAgo: 3, score: [2, 1] })
   source.addFinishedMatch({ daysAgo: 16 })
   const site = await standIn()
@@ -32,9 +38,14 @@ test('acceptance check 11: a match finished 3 days ago is in Recent, and opens w
   await expect(cards(page)).toHaveCount(1)
 
   const requests = watchRequests(page, /\/(matches|games|live)\b/)
-  await cards(page, /Abyss Wardens versus Copper Foxes.*Final.*Series 2 to 1/).click()
+  await cards(
+    page,
+    /Abyss Wardens versus Copper Foxes.*Final.*Series 2 to 1/,
+  ).click()
   await expect(page).toHaveURL(/\/match\//)
-  await expect(page.getByText('Final').filter({ visible: true }).first()).toBeVisible()
+  await expect(
+    page.getByText('Final').filter({ visible: true }).first(),
+  ).toBeVisible()
   await page.waitForLoadState('networkidle')
   const atOpening = [...requests]
   await page.clock.runFor(120_000)
@@ -43,11 +54,18 @@ test('acceptance check 11: a match finished 3 days ago is in Recent, and opens w
   expect(requests).toEqual(atOpening)
 })
 
-for (const [timezoneId, dayShift] of [['America/New_York', -1], ['Europe/Berlin', 0]] as const) {
+for (const [timezoneId, dayShift] of [
+  ['America/New_York', -1],
+  ['Europe/Berlin', 0],
+] as const) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId })
 
-    test('case 27: a match at 02:00 UTC is listed once, under its local day', async ({ page, source, standIn }) => {
+    test('case 27: a match at 02:00 UTC is listed once, under its local day', async ({
+      page,
+      source,
+      standIn,
+    }) => {
       const start = new Date(Date.now() + 120 * HOUR_MS)
       start.setUTCHours(2, 0, 0, 0)
       source.addMatch({ scheduledAt: start.getTime() })
@@ -55,22 +73,41 @@ for (const [timezoneId, dayShift] of [['America/New_York', -1], ['Europe/Berlin'
       await site.waitForMatch(UPCOMING)
       await site.open('/schedule')
 
-      const day = new Date(start.getTime() + dayShift * 24 * HOUR_MS).getUTCDate()
-      const hour = Number(start.toLocaleString('en-GB', { timeZone: timezoneId, hour: 'numeric' }))
+      const day = new Date(
+        start.getTime() + dayShift * 24 * HOUR_MS,
+      ).getUTCDate()
+      const hour = Number(
+        start.toLocaleString('en-GB', {
+          timeZone: timezoneId,
+          hour: 'numeric',
+        }),
+      )
       await expect(cards(page)).toHaveCount(1)
-      await expect(heading(page, new RegExp(`^\\w{3} ${day} \\w{3}`))).toHaveCount(1)
-      await expect(cards(page)).toContainText(new RegExp(`(${hour}|${hour % 12}):00`))
+      await expect(
+        heading(page, new RegExp(`^\\w{3} ${day} \\w{3}`)),
+      ).toHaveCount(1)
+      await expect(cards(page)).toContainText(
+        new RegExp(`(${hour}|${hour % 12}):00`),
+      )
     })
   })
 }
 
-test('Upcoming loads the next page at the end of the list, and again after a failure', async ({ page, source, standIn, allowError }) => {
+test('Upcoming loads the next page at the end of the list, and again after a failure', async ({
+  page,
+  source,
+  standIn,
+  allowError,
+}) => {
   allowError(/503/)
-  for (let hour = 1; hour <= 35; hour++) source.addMatch({ scheduledAt: Date.now() + hour * HOUR_MS })
+  for (let hour = 1; hour <= 35; hour++)
+    source.addMatch({ scheduledAt: Date.now() + hour * HOUR_MS })
   const site = await standIn()
   await site.waitForMatch(UPCOMING)
   const requests = watchRequests(page, /\/matches\?/)
-  await page.route(/cursor=/, (route) => route.fulfill({ status: 503 }), { times: 1 })
+  await page.route(/cursor=/, (route) => route.fulfill({ status: 503 }), {
+    times: 1,
+  })
   await site.open('/schedule')
   await expect(cards(page).first()).toContainText('Abyss Wardens')
   expect(requests).toHaveLength(1)
@@ -87,7 +124,11 @@ test('Upcoming loads the next page at the end of the list, and again after a fai
   await scrollTo(/Squad 69 versus Squad 70/)
 })
 
-test('a search leads to a Team page, whose live match moves and opens', async ({ page, source, standIn }) => {
+test('a search leads to a Team page, whose live match moves and opens', async ({
+  page,
+  source,
+  standIn,
+}) => {
   const past = source.addFinishedMatch()
   const { teams } = past.plan
   const next = source.addMatch({ teams: [teams[0], source.addTeam()] })
@@ -111,16 +152,30 @@ test('a search leads to a Team page, whose live match moves and opens', async ({
   await expect(heading(page, 'Upcoming')).toBeVisible()
   await expect(heading(page, 'Recent')).toBeVisible()
 
-  next.startGame()
+  const game = next.startGame()
   const { id } = await site.waitForMatch()
   await page.clock.runFor(15_000)
   await expect(heading(page, 'Live')).toBeVisible()
   await expect(heading(page, 'Upcoming')).toBeHidden()
+
+  const pageRequests = watchRequests(page, /\/teams\//)
+  game.setKills({ radiant: 17, dire: 4 })
+  await expect(async () => {
+    await page.clock.runFor(15_000)
+    await expect(cards(page, /Kills 17 to 4/)).toBeVisible({ timeout: 1000 })
+  }).toPass()
+  expect(pageRequests).toEqual([])
   await cards(page, /Abyss Wardens versus Night Herons/).click()
   await expect(page).toHaveURL(new RegExp(`/match/${id}`))
 })
 
-test('a League page shows what it last had when offline, and an unknown one says so', async ({ page, context, source, standIn, allowError }) => {
+test('a League page shows what it last had when offline, and an unknown one says so', async ({
+  page,
+  context,
+  source,
+  standIn,
+  allowError,
+}) => {
   allowError(/404|ERR_INTERNET_DISCONNECTED/)
   source.addFinishedMatch()
   const site = await standIn()
@@ -135,33 +190,69 @@ test('a League page shows what it last had when offline, and an unknown one says
   await expect(cards(page)).toHaveCount(1)
 })
 
-test('the featured event has its table, its matches by day and a Follow button', async ({ page, source, standIn }) => {
+test('the featured event has its table, its matches by day and a Follow button', async ({
+  page,
+  source,
+  standIn,
+}) => {
   const league = source.addLeague({ isChampionship: true })
-  const [abyss, foxes, herons] = [source.addTeam(), source.addTeam(), source.addTeam()]
-  source.addFinishedMatch({ league, teams: [abyss, foxes], bestOf: 2, score: [1, 1], daysAgo: 1 })
+  const [abyss, foxes, herons] = [
+    source.addTeam(),
+    source.addTeam(),
+    source.addTeam(),
+  ]
+  source.addFinishedMatch({
+    league,
+    teams: [abyss, foxes],
+    bestOf: 2,
+    score: [1, 1],
+    daysAgo: 1,
+  })
   source.addFinishedMatch({ league, teams: [herons, abyss] })
-  source.addMatch({ league, teams: [foxes, herons], scheduledAt: Date.now() + 24 * HOUR_MS })
+  source.addMatch({
+    league,
+    teams: [foxes, herons],
+    scheduledAt: Date.now() + 24 * HOUR_MS,
+  })
   const site = await standIn()
   await site.waitForMatch(UPCOMING)
   await site.open()
   await cards(page, /World Championship/).click()
 
-  await expect(cards(page, '1. Night Herons. Wins 1, losses 0, draws 0')).toBeVisible()
-  await expect(cards(page, '2. Copper Foxes. Wins 0, losses 0, draws 1')).toBeVisible()
-  await expect(cards(page, '3. Abyss Wardens. Wins 0, losses 1, draws 1')).toBeVisible()
-  await expect(heading(page, /^(.* · )?\w{3} \d+ \w{3}/)).toHaveText([/^Tomorrow/, /^Yesterday/, /^\w{3} \d/])
+  await expect(
+    cards(page, '1. Night Herons. Wins 1, losses 0, draws 0'),
+  ).toBeVisible()
+  await expect(
+    cards(page, '2. Copper Foxes. Wins 0, losses 0, draws 1'),
+  ).toBeVisible()
+  await expect(
+    cards(page, '3. Abyss Wardens. Wins 0, losses 1, draws 1'),
+  ).toBeVisible()
+  await expect(heading(page, /^(.* · )?\w{3} \d+ \w{3}/)).toHaveText([
+    /^Tomorrow/,
+    /^Yesterday/,
+    /^\w{3} \d/,
+  ])
 
   await page.setViewportSize(TABLET)
   const table = (await heading(page, 'Group A').boundingBox())!
-  await expect.poll(async () => (await cards(page).first().boundingBox())?.x).toBeGreaterThan(table.x + 300)
+  await expect
+    .poll(async () => (await cards(page).first().boundingBox())?.x)
+    .toBeGreaterThan(table.x + 300)
 
   await cards(page, 'Follow event').click()
   await expect(cards(page, 'Following event')).toBeVisible()
   await page.getByRole('tab', { name: 'Following' }).click()
-  await expect(page.getByRole('link', { name: /World Championship/ })).toBeVisible()
+  await expect(
+    page.getByRole('link', { name: /World Championship/ }),
+  ).toBeVisible()
 })
 
-test('logos come from the backend, and none is fetched under data saver', async ({ page, source, standIn }) => {
+test('logos come from the backend, and none is fetched under data saver', async ({
+  page,
+  source,
+  standIn,
+}) => {
   const host = await startLogoHost()
   const logoSource = host.serve(await picture(300, 300))
   const teams = [source.addTeam({ logoSource }), source.addTeam()] as const

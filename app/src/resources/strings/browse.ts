@@ -47,7 +47,8 @@ export const pt: typeof en = {
     professional: 'Profissional',
     amateur: 'Amadora',
   },
-  dates: en.dates,
+  dates:
+    '{{start, datetime(month: 2-digit; day: 2-digit)}} – {{end, datetime(year: numeric; month: 2-digit; day: 2-digit)}}',
   schedule: {
     upcoming: 'Próximas',
     recent: 'Recentes',

@@ -2,6 +2,7 @@ import type { SearchReply } from '@lmt/core/api/matches'
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { MatchSections } from '../../components/generic/MatchSections'
 import { Notice } from '../../components/ui/Notice'
 import { useKeptLive } from '../../hooks/useKeptLive'
@@ -18,12 +19,15 @@ export function Results({ query, found }: Props): ReactNode {
   const matches = useKeptLive(query, found.matches, ({ id }) =>
     found.matches.some((match) => match.id === id),
   )
+  // Kept at the top, clear of the keyboard.
   if (teams.length + leagues.length + matches.length === 0)
     return (
-      <Notice
-        icon='search-off'
-        message={t('browse.search.none')}
-      />
+      <View>
+        <Notice
+          icon='search-off'
+          message={t('browse.search.none')}
+        />
+      </View>
     )
 
   return (

@@ -2,6 +2,7 @@ import type { SearchReply } from '@lmt/core/api/matches'
 import { isSearchable } from '@lmt/core/text/search'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { QueryNotice } from '../../components/generic/QueryNotice'
 import { Screen } from '../../components/ui/Screen'
 import { useDebounced } from '../../hooks/useDebounced'
@@ -44,7 +45,9 @@ export function SearchScreen(): ReactNode {
             found={query.data}
           />
         ) : (
-          <QueryNotice query={query} />
+          <View>
+            <QueryNotice query={query} />
+          </View>
         ))}
     </Screen>
   )

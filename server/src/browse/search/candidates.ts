@@ -20,7 +20,7 @@ function holds(column: string, text: string): Expression<SqlBool> {
     : sql`strpos(name, ${text}) > 0`
 }
 
-/** `search` is all that was typed, of which `text` can be a part. */
+/** Names typed in full come first, then tags, then beginnings. `text` can be a part of `search`. */
 export async function teamCandidates(
   db: Db,
   text: string,
@@ -33,9 +33,10 @@ export async function teamCandidates(
     .where(({ or }) => or([holds('search_key', text), holds('tag_key', text)]))
     .orderBy(
       sql`case
-        when tag_key = ${key} or strpos(${searchKey(search)}, search_key) > 0 then 0
-        when tag_key like ${`${key}%`} or search_key like ${`${key}%`} or search_key like ${`team${key}%`} then 1
-        else 2 end`,
+        when strpos(${searchKey(search)}, search_key) > 0 then 0
+        when tag_key = ${key} then 1
+        when tag_key like ${`${key}%`} or search_key like ${`${key}%`} or search_key like ${`team${key}%`} then 2
+        else 3 end`,
     )
     .orderBy(sql`octet_length(search_key)`)
     .limit(MOST_CANDIDATES)
@@ -59,7 +60,7 @@ export async function leagueCandidates(
   return rows.map(leagueOfRow)
 }
 
-/** By team id, the best tier of its latest matches from 1 for amateur: it tells a famous team from its namesakes. */
+/** How high each team has played of late, by id. It tells a famous team from its namesakes. */
 export async function teamTiers(
   db: Db,
   teams: TeamInfo[],

@@ -1,6 +1,7 @@
 import type { MatchView } from '@lmt/core/api/matches'
 import type { ReactNode } from 'react'
 import { SectionList, type SectionListProps } from 'react-native'
+import { isFollowedMatch } from '../../../functions/followedMatch'
 import { useFollows } from '../../../hooks/useFollows'
 import { MatchCard } from '../../cards/MatchCard'
 import { listContent } from '../../ui/Screen/styles'
@@ -24,9 +25,6 @@ export function MatchSections({
   ...props
 }: Props): ReactNode {
   const { isFollowing } = useFollows()
-  const isFollowed = ({ teamAId, teamBId, leagueId }: MatchView): boolean =>
-    isFollowing('league', leagueId) ||
-    [teamAId, teamBId].some((id) => id !== null && isFollowing('team', id))
   return (
     <SectionList
       sections={sections.filter(({ data }) => data.length > 0)}
@@ -36,7 +34,7 @@ export function MatchSections({
       renderItem={({ item }) => (
         <MatchCard
           match={item}
-          isFollowed={isFollowed(item)}
+          isFollowed={isFollowedMatch(item, isFollowing)}
           showsDay={showsDay}
         />
       )}
