@@ -36,6 +36,7 @@ interface Fixtures {
   /** Lets console errors pass that match, such as a failed request while offline. */
   allowError(pattern: RegExp): void
   needsChromium: void
+  startPlayer(options?: FeedOptions): Promise<FeedPlayer>
   startSite(settings: Settings, source?: MatchSource): Promise<Site>
 }
 
@@ -92,21 +93,27 @@ export const test = base.extend<Fixtures>({
   demo: ({ startSite }, use) =>
     use((settings) => startSite({ ...testSettings(), ...settings })),
 
-  feedPlayer: async ({ startSite }, use) => {
+  startPlayer: async ({}, use) => {
     need(FEEDS_NEED, hasFeeds)
     const players: FeedPlayer[] = []
-    await use(async (options, settings) => {
+    await use(async (options) => {
       const player = await startFeedPlayer(options)
       players.push(player)
+      return player
+    })
+    await Promise.all(players.map((player) => player.close()))
+  },
+
+  feedPlayer: ({ startPlayer, startSite }, use) =>
+    use(async (options, settings) => {
+      const player = await startPlayer(options)
       const site = await startSite({
         ...testSettings(player.env),
         SOURCE_POLL_MS: FAST_POLL_MS,
         ...settings,
       })
       return { ...site, player }
-    })
-    await Promise.all(players.map((player) => player.close()))
-  },
+    }),
 })
 
 export { expect }

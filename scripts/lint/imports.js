@@ -11,7 +11,10 @@ const SERVER_LAYERS = {
   runtime: ['store'],
   api: ['runtime', 'store'],
   ...Object.fromEntries(
-    FEATURES.map((name) => [name, ['runtime', 'sources', 'store', 'api']]),
+    FEATURES.map((name) => [
+      name,
+      ['runtime', 'sources', 'tracker', 'store', 'api'],
+    ]),
   ),
 }
 
