@@ -36,8 +36,10 @@ export function createHttpServer(listener: RequestListener): Server {
     { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: SLOWEST_REQUEST_MS },
     (request, response) => {
       // A response has no socket while an earlier one on its connection is still going out.
-      if (response.socket || admitQueued(request, response))
-        listener(request, response)
+      if (!response.socket && !admitQueued(request, response)) return
+      listener(request, response)
+      // Most polls have gone out by now, and are spared the cost of a timer.
+      if (!response.writableFinished) response.setTimeout(STALL_MS)
     },
-  ).setTimeout(STALL_MS)
+  )
 }

@@ -14,7 +14,7 @@ export const gameFrom = (backend: Client, clockSec: number) =>
   until(async () => {
     const game = await backend.json<GameView>(`/games/${GAME_ID}`)
     return game.clockSec >= clockSec && game
-  }) as Promise<GameView>
+  })
 
 /** What was served before the fault is still there, and every event of the game is there once. */
 export async function expectUnbroken(

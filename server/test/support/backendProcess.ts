@@ -8,6 +8,7 @@ import { pathToFileURL } from 'node:url'
 import { packagePath } from '../../src/paths'
 import type { Environment } from '../../src/runtime/settings'
 import { clientOf } from './client'
+import { tether } from './tether'
 
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href
 const FROM_SOURCE = ['--import', TSX, packagePath('server/src/main.ts')]
@@ -34,6 +35,7 @@ export function spawnBackend({
     cwd: folder,
     env: { PATH: process.env.PATH, ...env },
   })
+  tether(child, 'SIGKILL')
   const output = { stdout: '', stderr: '' }
   child.stdout.on('data', (chunk) => (output.stdout += chunk))
   child.stderr.on('data', (chunk) => (output.stderr += chunk))

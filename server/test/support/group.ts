@@ -10,7 +10,7 @@ export async function startGroup(env: Environment, program?: string[]) {
     const answers = await Promise.all(backends.map(isLeader))
     return answers.includes(true) ? answers : null
   })
-  const [leader, follower] = leads![0] ? backends : [backends[1], backends[0]]
+  const [leader, follower] = leads[0] ? backends : [backends[1], backends[0]]
   return {
     leader,
     follower,

@@ -7,6 +7,7 @@ import { packagePath } from '../../src/paths'
 import { clientOf } from './client'
 import { freePort } from './freePort'
 import { findProgram } from './programs'
+import { tether } from './tether'
 import { until } from './until'
 
 const TEMP_KINDS = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
@@ -33,6 +34,7 @@ export async function startNginx([first, second]: [string, string]) {
   )
   const args = ['-p', folder, '-c', 'nginx.conf', '-e', 'error.log']
   const child = spawn(findProgram('nginx')!, args, { stdio: 'inherit' })
+  tether(child, 'SIGTERM')
   const exited = once(child, 'exit')
   const url = `http://${address}`
   await until(() => fetch(`${url}/health`))

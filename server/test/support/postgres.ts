@@ -1,12 +1,26 @@
-import { execFile, execFileSync } from 'node:child_process'
+import {
+  execFile,
+  execFileSync,
+  spawn,
+  type ChildProcess,
+} from 'node:child_process'
+import { once } from 'node:events'
 import { chown, mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { freePort } from './freePort'
 import { findProgram } from './programs'
+import { tether } from './tether'
+import { until } from './until'
 
-export const POSTGRES_PROGRAMS = ['initdb', 'pg_ctl', 'createdb']
+export const POSTGRES_PROGRAMS = [
+  'initdb',
+  'postgres',
+  'pg_isready',
+  'createdb',
+]
+const FAST_SHUTDOWN = 'SIGINT'
 
 /** PostgreSQL refuses to run as root. */
 function ordinaryUser() {
@@ -29,15 +43,23 @@ export async function startPostgres() {
     PGPORT: String(port),
     PGUSER: 'tracker',
   }
+  const options = { ...user, env, cwd: folder }
   const run = (program: string, ...args: string[]) =>
-    promisify(execFile)(findProgram(program)!, args, {
-      ...user,
-      env,
-      cwd: folder,
+    promisify(execFile)(findProgram(program)!, args, options)
+
+  let server: ChildProcess
+  async function start() {
+    const args = ['-h', env.PGHOST, '-k', '', '-c', 'fsync=off']
+    server = spawn(findProgram('postgres')!, args, {
+      ...options,
+      stdio: 'ignore',
     })
-  const options = `-h 127.0.0.1 -k '' -c fsync=off`
-  const start = () => run('pg_ctl', 'start', '-w', '-l', 'log', '-o', options)
-  const stop = () => run('pg_ctl', 'stop', '-w', '-m', 'fast')
+    tether(server, FAST_SHUTDOWN)
+    await until(() => run('pg_isready'))
+  }
+  async function stop() {
+    if (server.kill(FAST_SHUTDOWN)) await once(server, 'exit')
+  }
 
   await run(
     'initdb',
@@ -61,7 +83,7 @@ export async function startPostgres() {
       return `postgres://${env.PGUSER}@127.0.0.1:${port}/${name}`
     },
     async close() {
-      await stop().catch(() => {})
+      await stop()
       await rm(folder, { recursive: true })
     },
   }

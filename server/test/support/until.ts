@@ -10,7 +10,7 @@ export async function until<T>(
   while (performance.now() < deadline) {
     try {
       const value = await check()
-      if (value) return value
+      if (value) return value as Exclude<typeof value, false | null | undefined>
     } catch (error) {
       cause = error
     }
