@@ -52,14 +52,12 @@ export async function runJobs(
   signal: AbortSignal,
 ): Promise<void> {
   const pollMs = context.settings.SOURCE_POLL_MS
+  const onePoll = sleep(pollMs, undefined, { signal }).catch(() => {})
   const firstRuns = new Map<string, Promise<void>>()
 
   async function loop(job: Job, onRun: () => void): Promise<void> {
     const { run, report } = runner(job, ledger, context, signal)
-    const onePoll = sleep(pollMs, undefined, { signal, ref: false }).catch(
-      () => {},
-    )
-    await Promise.race([firstRuns.get(job.follows ?? ''), onePoll])
+    if (job.follows) await Promise.race([firstRuns.get(job.follows), onePoll])
     await repeat(() => run().finally(onRun), {
       periodMs: job.period * pollMs,
       retryMs: job.retry * pollMs,
