@@ -20,7 +20,7 @@ export async function playBacklog(
 ): Promise<void> {
   const storedUntil =
     max(allMatches(ledger.tracker).map(({ state }) => state.time)) ?? 0
-  const moments = (source.backlog?.(Date.now()) ?? []).filter(
+  const moments = (source.backlog?.(Date.now(), storedUntil) ?? []).filter(
     (time) => time > storedUntil,
   )
   const [first = 0, last = 0] = [moments[0], moments.at(-1)]

@@ -87,6 +87,9 @@ export interface MatchSource {
   proNames(): Promise<Map<string, string>>
   /** Rejects every call under way, so that a stop does not wait for a slow reply. */
   abandonCalls?(): void
-  /** Past moments, oldest first, to play through before going live: games then start with a history. */
-  backlog?(now: number): number[]
+  /**
+   * Past moments, oldest first, to play through before going live: games then start with a history.
+   * `storedUntil` is the time of the store's last change, or 0.
+   */
+  backlog?(now: number, storedUntil: number): number[]
 }

@@ -54,8 +54,10 @@ export function resultsJob({ source, pollMs, isCatchingUp }: JobOptions): Job {
             const waitPolls = needsWinner
               ? Math.min(tries - EAGER_TRIES, LONGEST_WAIT_POLLS)
               : LONGEST_WAIT_POLLS
+            const counts =
+              needsWinner || answered.some(([game]) => game.gameId === gameId)
             asked.set(gameId, {
-              tries: tries + 1,
+              tries: tries + Number(counts),
               nextAt: now + waitPolls * pollMs,
             })
           }

@@ -65,7 +65,7 @@ export class Host {
       await response.body?.cancel()
       throw this.refusalOf(response)
     } catch (error) {
-      // eslint-disable-next-line preserve-caught-error -- a cause can hold the address, and so the key
+      // No cause: it can hold the address, and so the key.
       throw new Error(`${route.split('/')[1]} ${reasonFor(error as Error)}`)
     } finally {
       clearTimeout(timer)

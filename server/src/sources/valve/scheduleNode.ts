@@ -65,13 +65,11 @@ export function readNode(
     startedAt: node.actual_time,
     teamIds,
     wins: [node.team_1_wins, node.team_2_wins],
-    games: games
-      .slice(0, MOST_GAMES)
-      .map((game) => ({
-        id: game.match_id,
-        winnerTeamId: game.winning_team_id,
-        durationSec: game.duration,
-      })),
+    games: games.slice(0, MOST_GAMES).map((game) => ({
+      id: game.match_id,
+      winnerTeamId: game.winning_team_id,
+      durationSec: game.duration,
+    })),
     hasStarted: node.has_started,
     isCompleted: node.is_completed,
   }

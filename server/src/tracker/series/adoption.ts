@@ -46,7 +46,9 @@ function misfit(node: ScheduleNode, match: Match): number | undefined {
       ? Number.MAX_SAFE_INTEGER
       : undefined
   const isTheirNextSeries = !isOpen(match) && time > beganAt + DATES.opening
-  return isTheirNextSeries ? undefined : Math.abs(time - beganAt)
+  const distance = Math.abs(time - beganAt)
+  const isLinkedElsewhere = link.nodeId !== null && distance >= DATES.overdue
+  return isTheirNextSeries || isLinkedElsewhere ? undefined : distance
 }
 
 /** Pairs matches that have no node with nodes that have no match under way, the best fits first. */

@@ -66,8 +66,12 @@ function wasRemade(
     const place = placeIn(node, other)
     return place >= 0 && place < number
   })
+  const isLastPossible = number >= (node?.bestOf ?? Infinity)
   const nextWins = later[0]?.lobbyWins
-  return isPassedOver || (nextWins != null && isReplayedBy(game, nextWins))
+  return (
+    isPassedOver ||
+    (nextWins != null && (isLastPossible || isReplayedBy(game, nextWins)))
+  )
 }
 
 /** Numbers the games that count. The schedule's list outranks the score that a lobby showed. */

@@ -58,6 +58,8 @@ function goesOnWith(
   if (hasGoneQuiet && !notes.node?.hasStarted && totalOf(wins) === 0)
     return false
   if (!last || isReplayedBy(last, wins)) return true
+  // The schedule would say if its series were over.
+  if (notes.node && last.header.winner === null) return true
 
   const couldHaveEnded =
     last.header.winner === null &&
@@ -102,8 +104,18 @@ export function matchFor(
       (isOfPair(match) ||
         (teamsWithin(match.notes.teamIds, teamIds) && isNear(match))),
   )
-  const nearest = minBy(waiting.filter(isOfPair).filter(isNear), ({ state }) =>
-    Math.abs(state.series.scheduledAt - moment.now),
+  const distanceOf = ({ state }: Match): number =>
+    Math.abs(state.series.scheduledAt - moment.now)
+  // A lobby that names some other node is believed, unless this match is due about now.
+  const nearest = minBy(
+    waiting
+      .filter(isOfPair)
+      .filter((match) =>
+        frame.nodeId === null
+          ? isNear(match)
+          : distanceOf(match) < DATES.overdue,
+      ),
+    distanceOf,
   )
   // A host can name the wrong node, but a score above 0-0 shows a series under way.
   const isMidSeries = totalOf(lobbyWinsOf(frame)) > 0

@@ -1,9 +1,10 @@
 // What a good reply of the live feed does to one league's matches.
+import { PAUSED_AFTER_DELIVERIES } from '@lmt/core/game/clock'
 import type { GameFrame } from '../../sources/frames'
 import { continueGame, endPlay, startGame, type LiveMoment } from './deliveries'
 import { compareGameIds } from './games'
 import { isLeftover, matchFor, teamsOf } from './joining'
-import { DATES, POLLS } from './limits'
+import { DATES, OPENING_SEC, POLLS } from './limits'
 import {
   blankMatch,
   gameInPlay,
@@ -42,6 +43,17 @@ function waitFor(
     : match
 }
 
+/** Whether its game is well under way and still moving in the feed, and so is neither over nor abandoned. */
+function isPlayingOn(match: Match): boolean {
+  const { absentPolls, stalledPolls } = match.watch
+  const clockSec = gameInPlay(match)?.clockSec ?? 0
+  return (
+    clockSec >= OPENING_SEC &&
+    absentPolls === 0 &&
+    stalledPolls < PAUSED_AFTER_DELIVERIES
+  )
+}
+
 function deliver(
   matches: Match[],
   frame: GameFrame,
@@ -58,10 +70,17 @@ function deliver(
   const joined =
     matchFor(frame, matches, moment) ??
     blankMatch(frame.leagueId, frame.id, moment.now)
+  // The next lobby can open while the delayed feed is still playing the game before.
+  if (isPlayingOn(joined)) return matches
   const started = startGame(joined, frame, moment)
   if (!started) return matches
   const superseded = ofPair
-    .filter((match) => match.id !== joined.id && match.notes.games.length > 0)
+    .filter(
+      (match) =>
+        match.id !== joined.id &&
+        match.notes.games.length > 0 &&
+        !isPlayingOn(match),
+    )
     .filter((match) => isOpen(match) || match.notes.closedBy === 'silence')
     .map((match) => endPlay(match, 'rematch', moment))
   return [...superseded, started].reduce(withMatch, matches)

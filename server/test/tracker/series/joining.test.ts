@@ -51,6 +51,39 @@ test('case 7: the old game may linger in the feed, also after the remake has end
   expect(league.match.games[0]?.status).toBe('finished')
 })
 
+test('the next game waits while the delayed feed still plays the one before, but not if that only lingers', () => {
+  const next = frame(2, { wins: [1, 0] })
+  const league = new League()
+  for (const clock of [2000, 2005, 2010]) league.poll(frame(1, { clock }), next)
+  expect(league.match.games).toMatchObject([{ status: 'live', clockSec: 2010 }])
+  league.pollFor(MINUTE, frame(1, { clock: 2010 }), next)
+  expect(league.numbers).toEqual(['1:1', '2:2'])
+})
+
+test('two single games of the same teams can run side by side', () => {
+  const league = new League()
+  for (const clock of [2000, 2005])
+    league.poll(
+      frame(1, { bestOf: 1, clock }),
+      frame(2, { bestOf: 1, clock: clock - 900 }),
+    )
+  expect(league.store.series.map(({ games }) => games[0]?.clockSec)).toEqual([
+    2005, 1105,
+  ])
+})
+
+test('a game that names another node leaves alone a match that was due long ago', () => {
+  const league = new League()
+    .schedule([node()])
+    .outage(10 * HOUR)
+    .poll(frame(1, { nodeId: '9' }))
+  expect(league.summary).toEqual(['scheduled 0-0', 'live 0-0'])
+  expect(league.schedule([node()]).summary).toEqual([
+    'cancelled 0-0',
+    'live 0-0',
+  ])
+})
+
 test('an older game that turns up beside a newer one is left out', () => {
   const league = new League()
     .poll(frame(2))
@@ -66,6 +99,14 @@ test('a long game is a remake if it was not scored, or if the lobby repeats its 
     .play(3, undefined, { wins: [1, 1] })
     .poll(frame(4, { wins: [1, 1] }))
   expect(repeated.numbers).toEqual(['3:4'])
+})
+
+test("a scheduled match's last possible game is remade by any game that follows it with no result", () => {
+  const league = new League()
+    .schedule([node({ bestOf: 1 })])
+    .play(1)
+    .poll(frame(2))
+  expect([league.numbers, league.store.alerts.length]).toEqual([['1:2'], 1])
 })
 
 test('a game taken for a remake counts again once it has a winner', () => {
