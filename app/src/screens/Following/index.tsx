@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionList, View } from 'react-native'
+import { SectionTitle } from '../../components/generic/SectionTitle'
 import { FollowRow } from '../../components/items/FollowRow'
 import { Notice } from '../../components/ui/Notice'
 import { Screen } from '../../components/ui/Screen'
@@ -50,13 +51,7 @@ export function FollowingScreen(): ReactNode {
         renderItem={({ item }) => <FollowRow follow={item} />}
         renderSectionHeader={({ section }) => (
           <View style={styles.section}>
-            <Text
-              bold
-              role='heading'
-              variant='subtext'
-            >
-              {t(`alerts.section.${section.key}`)}
-            </Text>
+            <SectionTitle title={t(`alerts.section.${section.key}`)} />
             <Text
               aria-hidden
               variant='subtext'

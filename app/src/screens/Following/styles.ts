@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   warnings: { gap: GAP },
   section: {
     flexDirection: 'row',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     // "Alerts" stands over the switches, left of the stars.
     paddingRight: TOUCH + GAP,

@@ -52,8 +52,7 @@ export function AlertBanner(): ReactNode {
     >
       <Card
         role='alert'
-        edge={accent}
-        style={styles.card}
+        style={[styles.card, { borderColor: accent }]}
       >
         <Touchable
           style={styles.push}

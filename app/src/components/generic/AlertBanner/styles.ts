@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
     padding: 0,
     gap: 0,
     backgroundColor: theme.raised,
-    boxShadow: `0 4px 16px ${theme.background}`,
+    borderWidth: 1,
   },
   push: {
     flex: 1,

@@ -12,7 +12,7 @@ import { Icon } from '../../ui/Icon'
 import { IconButton } from '../../ui/IconButton'
 import { Text } from '../../ui/Text'
 import { Toggle } from '../../ui/Toggle'
-import { Touchable } from '../../ui/Touchable'
+import { SearchRow } from '../SearchRow'
 import { styles, UNFOLLOW_AFTER } from './styles'
 
 /** A swipe to the left unfollows, and so does the star. */
@@ -34,7 +34,6 @@ export function FollowRow({ follow }: { follow: Follow }): ReactNode {
   return (
     <Swipeable
       containerStyle={styles.swipe}
-      childrenContainerStyle={styles.row}
       rightThreshold={UNFOLLOW_AFTER}
       onSwipeableOpenStartDrag={() => (isDragged.current = true)}
       onSwipeableClose={() => (isDragged.current = false)}
@@ -53,38 +52,36 @@ export function FollowRow({ follow }: { follow: Follow }): ReactNode {
         </View>
       )}
     >
-      <Touchable
-        role='link'
+      <SearchRow
+        emblem={
+          targetType === 'team' ? (
+            <TeamLogo team={{ id, name, tag, logoUrl, region: '' }} />
+          ) : (
+            <Icon
+              name='emoji-events'
+              size={32}
+              color={theme.gold}
+            />
+          )
+        }
+        name={name}
+        facts={undefined}
         onPress={open}
-        style={styles.target}
-      >
-        {targetType === 'team' ? (
-          <TeamLogo team={{ id, name, tag, logoUrl, region: '' }} />
-        ) : (
-          <Icon
-            name='emoji-events'
-            size={32}
-            color={theme.gold}
-          />
-        )}
-        <Text
-          variant='strong'
-          numberOfLines={2}
-          style={styles.name}
-        >
-          {name}
-        </Text>
-      </Touchable>
-      <Toggle
-        label={t('alerts.notifyName', { name })}
-        value={follow.notify}
-        onChange={(notify) => setNotify(follow, notify)}
-      />
-      <IconButton
-        icon='star'
-        color={accent}
-        label={t('alerts.unfollowName', { name })}
-        onPress={() => unfollow(follow)}
+        star={
+          <>
+            <Toggle
+              label={t('alerts.notifyName', { name })}
+              value={follow.notify}
+              onChange={(notify) => setNotify(follow, notify)}
+            />
+            <IconButton
+              icon='star'
+              color={accent}
+              label={t('alerts.unfollowName', { name })}
+              onPress={() => unfollow(follow)}
+            />
+          </>
+        }
       />
     </Swipeable>
   )

@@ -4,6 +4,7 @@ import { TOUCH } from '../../../themes'
 export const styles = StyleSheet.create({
   target: {
     minWidth: TOUCH,
+    marginLeft: 4,
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',
