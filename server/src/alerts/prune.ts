@@ -15,9 +15,12 @@ export async function pruneAlerts(
   db: AlertsDb,
   signal: AbortSignal,
 ): Promise<void> {
-  const ago = (ms: number) => new Date(Date.now() - ms)
+  const ago = (ms: number): Date => new Date(Date.now() - ms)
 
-  async function deleteInChunks(table: string, isOld: RawBuilder<unknown>) {
+  async function deleteInChunks(
+    table: string,
+    isOld: RawBuilder<unknown>,
+  ): Promise<void> {
     let deleted = CHUNK_SIZE
     while (deleted === CHUNK_SIZE && !signal.aborted) {
       const { numAffectedRows } = await sql`

@@ -98,7 +98,7 @@ test('the demo holds a push for the local gateway, which collects it once', asyn
   const fan = await newFollower(backend.url, LOCAL_PUSH_TOKEN, 'team/1001')
   const other = await newFollower(backend.url, LOCAL_PUSH_TOKEN)
   const collect = async ({ call }: typeof fan) =>
-    (await call('POST', '/demo/pushes')).json()
+    (await call('POST', '/demo/pushes', {})).json()
   match.startDraft()
   await eventually(async () => {
     expect(await collect(other)).toEqual({ pushes: [] })
@@ -114,7 +114,7 @@ test('with a Steam key there is no demo route', async () => {
     env: { STEAM_API_KEY: 'key', DOTA_WEB_API_URL: 'http://127.0.0.1:0' },
   })
   onTestFinished(backend.stop)
-  expect((await fanOf(backend.url).call('POST', '/demo/pushes')).status).toBe(
-    404,
-  )
+  expect(
+    (await fanOf(backend.url).call('POST', '/demo/pushes', {})).status,
+  ).toBe(404)
 })

@@ -99,7 +99,7 @@ onBothDatabases((newDatabase) => {
     ['/follows', { ...follow, targetId: '10\u000001' }, 400, 'targetId'],
     ['/follows', { ...follow, notify: 'yes' }, 400, 'notify'],
     ['/follows', { ...follow, targetId: '101' }, 404, 'No team has the id 101'],
-    ['/follows', undefined, 400, 'body'],
+    ['/follows', undefined, 400, 'Body'],
     ['/install', { ...SETTINGS, timeFormat: '13h' }, 400, 'timeFormat'],
     ['/install', { ...SETTINGS, pushToken: 'a\0b' }, 400, 'pushToken'],
     [
@@ -167,7 +167,7 @@ onBothDatabases((newDatabase) => {
     expect(Number(refusal.headers.get('retry-after'))).toBeGreaterThan(0)
     expect(await refusal.text()).toContain('Too many writes from this install')
     expect((await fan.call('GET', '/live')).status).toBe(200)
-    expect((await fan.call('POST', '/demo/pushes')).status).toBe(200)
+    expect((await fan.call('POST', '/demo/pushes', {})).status).toBe(200)
     expect((await newFan().install()).status).toBe(200)
   })
 })

@@ -58,6 +58,10 @@ export const installRoutes: FastifyPluginAsyncZod<{ db: AlertsDb }> = async (
         headers,
         params: targetSchema,
       },
+      // Many clients label every call as JSON, and an empty JSON body would be refused.
+      onRequest: async (request) => {
+        delete request.headers['content-type']
+      },
     },
     async (request, reply) => {
       await removeFollow(db, request.headers['x-install-id'], request.params)

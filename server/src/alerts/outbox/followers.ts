@@ -1,6 +1,6 @@
 import type { TargetType } from '@lmt/core/model/follow'
 import type { Series } from '@lmt/core/model/series'
-import { sql } from 'kysely'
+import { sql, type Expression } from 'kysely'
 import type { AlertsDb } from '../tables'
 
 /** The ids of the installs that asked for a match's alert, in order, from `fromId` on. */
@@ -11,7 +11,10 @@ export async function pageOfFollowers(
   size: number,
 ): Promise<string[]> {
   // Each target is cut to a page first, so a page costs the same however many follow.
-  const pageOf = (type: TargetType, id: string | undefined) => sql`(
+  const pageOf = (
+    type: TargetType,
+    id: string | undefined,
+  ): Expression<unknown> => sql`(
     select install_id from follows
     where notify and target_type = ${type} and target_id = ${id ?? null}
       and install_id >= ${fromId}

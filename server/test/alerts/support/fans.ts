@@ -14,7 +14,7 @@ export function fanOf(url: string, installId: string = randomUUID()) {
       method,
       headers: {
         'x-install-id': installId,
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        'content-type': 'application/json',
       },
       body: JSON.stringify(body),
     })
