@@ -104,11 +104,12 @@ describe('a backend with no Steam key', () => {
     ['a short stop', 7],
     ['a night', 600],
   ])(
-    'carries on after %s, with no gap and no match twice',
+    'carries on after %s, with no gap, and no match lost or twice',
     async (_, minutes) => {
       await startAt(FIRST_START + minutes * MINUTE)
       ;(await gamesOf(await live())).forEach(expectWholeHistory)
 
+      expect(await matches('status=cancelled')).toEqual([])
       const all = [...(await live()), ...(await matches('status=finished'))]
       expect(new Set(all.map(({ scheduledAt }) => scheduledAt)).size).toBe(
         all.length,

@@ -116,6 +116,23 @@ describe('the demo, at any moment', () => {
       { numRuns: 5 },
     ))
 
+  it('still lists what was live before a long sleep', async () => {
+    const source = createDemoSource()
+    const { frames } = await source.liveGames(WEEK_START)
+    await source.liveGames(WEEK_START + DAY)
+    const schedules = await source.schedules(
+      frames.map(({ leagueId }) => leagueId),
+      WEEK_START + DAY,
+    )
+    const completed = schedules
+      .flatMap(({ nodes }) => nodes)
+      .filter((node) => node.isCompleted)
+
+    expect(completed.map(({ nodeId }) => nodeId)).toEqual(
+      expect.arrayContaining(frames.map(({ nodeId }) => nodeId)),
+    )
+  })
+
   it('gives a result only once the game has left the feed', () =>
     always(async (now) => {
       const source = createDemoSource()
