@@ -1,11 +1,4 @@
-// The stand-in: a source that tests drive in process.
-//
-//   const source = createScriptedSource()
-//   const game = source.addMatch().startGame({ clock: 'held' })
-//   await startBackend({ settings, source, inMemory: true })
-//   game.setNetWorth({ radiant: 40_000, dire: 35_500 })
-//
-// Add leagues before the backend starts: it reads their list only once in 720 poll periods.
+// The stand-in: a source that tests drive in process. docs/demo.md shows how.
 import type {
   LiveGames,
   GameResult,
