@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format'
+import { isThisYear } from 'date-fns/isThisYear'
 import { enUS } from 'date-fns/locale/en-US'
 import { ptBR } from 'date-fns/locale/pt-BR'
 import memoize from 'lodash/memoize'
@@ -8,7 +9,7 @@ import { useSettings } from './useSettings'
 export interface Format {
   /** The local time of day, as the fan has set it: 18:05 or 6:05 PM. */
   time(at: number | string): string
-  /** Thu 12 Jun */
+  /** Thu 12 Jun, with the year if it is not this one */
   day(at: number | string | Date): string
   /** 12,345 */
   whole(value: number): string
@@ -28,7 +29,7 @@ function createFormat(language: string, timeFormat: '12h' | '24h'): Format {
   return {
     time: (at) =>
       format(at, timeFormat === '12h' ? 'h:mm a' : 'HH:mm', { locale }),
-    day: (at) => format(at, 'EEE d MMM', { locale }),
+    day: (at) => format(at, isThisYear(at) ? 'EEE d MMM' : 'EEE d MMM y', { locale }),
     whole: (value) => whole.format(value),
     signed: (value) =>
       (value > 0 ? '+' : value < 0 ? '−' : '') + whole.format(Math.abs(value)),

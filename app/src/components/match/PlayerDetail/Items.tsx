@@ -1,7 +1,7 @@
 import { itemOf } from '@lmt/core/catalogue/items'
 import { formatClock } from '@lmt/core/game/clock'
+import { itemSlots } from '@lmt/core/game/inventory'
 import { NO_ITEM, type Player, type Purchase } from '@lmt/core/model/game'
-import findLast from 'lodash/findLast'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,6 +11,8 @@ import { Named } from '../../ui/Caption'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
+
+const EMPTY_SLOT: Purchase = { itemId: NO_ITEM, atSec: null }
 
 function TimedItem({
   itemId,
@@ -63,14 +65,7 @@ export const Items = memo(function Items({
         {t('match.player.items')}
       </Text>
       <View style={styles.slots}>
-        {items.map((itemId, slot) => (
-          <TimedItem
-            key={slot}
-            itemId={itemId}
-            atSec={findLast(purchases, { itemId })?.atSec ?? null}
-            size={42}
-          />
-        ))}
+        {itemSlots({ items, purchases }).map((held, slot) => (<TimedItem key={slot} {...(held ?? EMPTY_SLOT)} size={42} />))}
       </View>
       {build.length > 0 && (
         <Text variant='subtext'>{t('match.player.build')}</Text>
