@@ -5,7 +5,9 @@ import { FILLER_WORDS } from '@lmt/core/text/fillers'
 export function monogram({ name, tag }: Pick<Team, 'name' | 'tag'>): string {
   if (tag && [...tag].length <= 3) return tag.toUpperCase()
   const words = name.match(/[\p{L}\p{N}]+/gu) ?? [name]
-  const telling = words.filter((word) => !FILLER_WORDS.includes(word.toLowerCase()))
+  const telling = words.filter(
+    (word) => !FILLER_WORDS.includes(word.toLowerCase()),
+  )
   const [first = '', second] = telling.length > 0 ? telling : words
   const letters = second
     ? [[...first][0], [...second][0]]

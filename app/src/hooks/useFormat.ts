@@ -29,7 +29,8 @@ function createFormat(language: string, timeFormat: '12h' | '24h'): Format {
   return {
     time: (at) =>
       format(at, timeFormat === '12h' ? 'h:mm a' : 'HH:mm', { locale }),
-    day: (at) => format(at, isThisYear(at) ? 'EEE d MMM' : 'EEE d MMM y', { locale }),
+    day: (at) =>
+      format(at, isThisYear(at) ? 'EEE d MMM' : 'EEE d MMM y', { locale }),
     whole: (value) => whole.format(value),
     signed: (value) =>
       (value > 0 ? '+' : value < 0 ? '−' : '') + whole.format(Math.abs(value)),

@@ -3,5 +3,6 @@ import { theme } from '../themes'
 
 export const styles = StyleSheet.create({
   app: { flex: 1, backgroundColor: theme.background },
-  tabLabel: { fontSize: 11, lineHeight: 13 },
+  tabLabel: { fontSize: 11, flexShrink: 0 },
+  tabIcon: { height: 24 },
 })

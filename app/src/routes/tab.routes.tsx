@@ -30,6 +30,7 @@ export function TabRoutes(): ReactNode {
         title: t(`common.tabs.${route.name}`),
         tabBarInactiveTintColor: theme.subtext,
         tabBarLabelStyle: styles.tabLabel,
+        tabBarIconStyle: styles.tabIcon,
         tabBarIcon: ({ color }) => (
           <Icon
             name={ICONS[route.name]}

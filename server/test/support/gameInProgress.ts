@@ -16,10 +16,15 @@ export interface Progress {
   from?: number
 }
 
-export function gameInProgress(player: FeedPlayer, settings: Settings, { game, clock, from = LOBBY_OPENS_SEC }: Progress): MatchSource {
+export function gameInProgress(
+  player: FeedPlayer,
+  settings: Settings,
+  { game, clock, from = LOBBY_OPENS_SEC }: Progress,
+): MatchSource {
   const valve = createValveSource(settings)
   const hornAt = Date.now() - clock * 1000
-  const moveTo = (now: number) => player.clock({ game, clock: (now - hornAt) / 1000, speed: 0 })
+  const moveTo = (now: number) =>
+    player.clock({ game, clock: (now - hornAt) / 1000, speed: 0 })
   moveTo(hornAt + from * 1000)
   return {
     ...valve,

@@ -111,7 +111,7 @@ export function Body({
       )
     return (
       <Panel
-        {...onShow}
+        onShow={onShow}
         tab={tab}
         width={width}
         height={height}
@@ -123,7 +123,7 @@ export function Body({
   return (
     <View style={styles.body}>
       {hasOverview && (
-        <View style={[styles.overviewColumn, { width: overviewWidth }]}>
+        <View style={[styles.stack, { width: overviewWidth }]}>
           {video !== 'none' && <PlayerSlot matchId={series.id} />}
           {isHeaderAside && header}
           {onShow && <Overview {...onShow} />}
@@ -145,7 +145,6 @@ export function Body({
           <>
             {onShow && layout.pinsScoreboard && (
               <Scoreboard
-                isPinned
                 game={game}
                 players={detail.players}
                 width={width}

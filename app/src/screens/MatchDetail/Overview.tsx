@@ -1,53 +1,47 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Graphs } from '../../components/match/Graphs'
-import { MAP_FOOT, Minimap } from '../../components/match/Minimap'
 import { useSize } from '../../hooks/useSize'
 import { GAP } from '../../themes'
-import type { GameOnShow } from './panels'
+import { MapPanel, STRIP_ROOM } from './MapPanel'
+import type { GameOnShow } from './gameOnShow'
 import { styles } from './styles'
 
-const GRAPHS_HEIGHT = 190
-const SMALLEST_MAP = 120
-const TIMERS_FROM_HEIGHT = 260
+const GRAPHS_HEIGHT = 210
+const SMALLEST = 120
 
 /** The map and the graphs together, in whichever arrangement leaves the map larger. */
-export function Overview({
-  game,
-  detail,
-  teams,
-  speed,
-  onOpenPlayer,
-}: GameOnShow): ReactNode {
+export function Overview(onShow: GameOnShow): ReactNode {
   const [{ width, height }, onLayout] = useSize()
-  const showsTimers = height >= TIMERS_FROM_HEIGHT
-  const foot = showsTimers ? MAP_FOOT : 0
-  const sizeAbove = Math.min(width, height - foot - GAP - GRAPHS_HEIGHT)
-  const sizeBeside = Math.min(width / 2, height - foot)
-  const isBeside = sizeBeside > sizeAbove
-  const size = Math.floor(Math.max(sizeAbove, sizeBeside))
+  const above = {
+    width,
+    height: Math.min(width + STRIP_ROOM, height - GAP - GRAPHS_HEIGHT),
+  }
+  const beside = {
+    width: Math.floor(
+      Math.min(width / 2, Math.max(height - STRIP_ROOM, SMALLEST + STRIP_ROOM)),
+    ),
+    height,
+  }
+  const isBeside = beside.width > above.height - STRIP_ROOM
   const graphs = isBeside
-    ? { width: width - size - GAP, height }
-    : { width, height: height - size - foot - GAP }
+    ? { width: width - beside.width - GAP, height }
+    : { width, height: height - above.height - GAP }
   return (
     <View
       onLayout={onLayout}
       style={[styles.overview, isBeside && styles.beside]}
     >
-      {size >= SMALLEST_MAP && (
+      {height >= SMALLEST && (
         <>
-          <Minimap
-            game={game}
-            detail={detail}
-            size={size}
-            speed={speed}
-            showsTimers={showsTimers}
-            onOpenPlayer={onOpenPlayer}
+          <MapPanel
+            {...onShow}
+            {...(isBeside ? beside : above)}
           />
           <Graphs
-            detail={detail}
-            clockSec={game.clockSec}
-            teams={teams}
+            detail={onShow.detail}
+            clockSec={onShow.game.clockSec}
+            teams={onShow.teams}
             {...graphs}
           />
         </>

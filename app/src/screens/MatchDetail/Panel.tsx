@@ -2,32 +2,30 @@ import type { ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { Graphs } from '../../components/match/Graphs'
 import { Log } from '../../components/match/Log'
-import { MAP_FOOT, Minimap } from '../../components/match/Minimap'
 import { Scoreboard } from '../../components/match/Scoreboard'
 import type { MatchTab } from '../../functions/matchLayout'
 import type { Spot } from '../../functions/replay'
 import type { Size } from '../../hooks/useSize'
-import type { GameOnShow } from './panels'
+import { MapPanel } from './MapPanel'
+import type { GameOnShow } from './gameOnShow'
 
-/** Any smaller and the map scrolls instead. */
-const SMALLEST_MAP = 220
+/** With less room than this, the map scrolls. */
+const SHORTEST_MAP = 270
 
-interface Props extends GameOnShow, Size {
+interface Props extends Size {
   tab: Exclude<MatchTab, 'streams'>
+  onShow: GameOnShow
   onJump(spot: Spot): void
 }
 
 export function Panel({
   tab,
-  game,
-  detail,
-  teams,
-  speed,
+  onShow,
   width,
   height,
-  onOpenPlayer,
   onJump,
 }: Props): ReactNode {
+  const { game, detail, teams, onOpenPlayer } = onShow
   switch (tab) {
     case 'scoreboard':
       return (
@@ -35,6 +33,7 @@ export function Panel({
           game={game}
           players={detail.players}
           width={width}
+          height={height}
           onOpenPlayer={onOpenPlayer}
         />
       )
@@ -60,12 +59,10 @@ export function Panel({
     case 'map':
       return (
         <ScrollView>
-          <Minimap
-            game={game}
-            detail={detail}
-            size={Math.min(width, Math.max(height - MAP_FOOT, SMALLEST_MAP))}
-            speed={speed}
-            onOpenPlayer={onOpenPlayer}
+          <MapPanel
+            {...onShow}
+            width={width}
+            height={Math.max(height, SHORTEST_MAP)}
           />
         </ScrollView>
       )

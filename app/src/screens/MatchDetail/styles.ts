@@ -4,7 +4,7 @@ import { GAP } from '../../themes'
 export const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', gap: GAP, paddingHorizontal: GAP },
   fill: { flex: 1 },
-  overviewColumn: { gap: GAP },
+  stack: { gap: GAP },
   beside: { flexDirection: 'row' },
   overview: { flex: 1, gap: GAP, overflow: 'hidden' },
 })

@@ -29,6 +29,7 @@ export const HeroIcon = memo(function HeroIcon({
   return (
     <Image
       source={source}
+      defaultSource={source}
       alt=''
       fadeDuration={0}
       style={[box, dimmed && styles.dimmed]}

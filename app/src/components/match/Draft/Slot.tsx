@@ -36,7 +36,7 @@ export function Slot({
           : t('match.draft.order', { step, number: order + 1, phase })
       }
       hitSlop={{ top: 6, bottom: 6 }}
-      style={[styles.slot, !isPick && styles.ban]}
+      style={[styles.slot, !isPick && [styles.ban, styles[side]]]}
     >
       <HeroIcon
         heroId={heroId ?? NO_HERO}
@@ -50,7 +50,6 @@ export function Slot({
           ]}
         />
       )}
-      {!isPick && <View style={[styles.mark, styles[side]]} />}
     </Named>
   )
 }

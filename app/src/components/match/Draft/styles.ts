@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native'
+import { faded } from '../../../colors'
 import { theme } from '../../../themes'
-
-const MARK = 3
 
 export const styles = StyleSheet.create({
   picks: { flexDirection: 'row', alignItems: 'center' },
@@ -13,7 +12,12 @@ export const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   next: { position: 'absolute', borderRadius: 6, borderWidth: 1.5 },
-  banRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  banRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 2,
+  },
   bans: {
     flexGrow: 1,
     flexWrap: 'nowrap',
@@ -27,16 +31,23 @@ export const styles = StyleSheet.create({
     marginHorizontal: 2,
     backgroundColor: theme.line,
   },
-  // Radiant's mark is above the hero and Dire's below, as on the graphs.
-  ban: { paddingVertical: MARK + 2 },
-  mark: {
-    position: 'absolute',
-    left: 2,
-    right: 2,
-    height: MARK - 1,
-    borderRadius: 1,
+  // Radiant's bar is above the hero and Dire's below, as on the graphs.
+  ban: {
+    marginHorizontal: 0.5,
+    paddingHorizontal: 0,
+    paddingVertical: 1,
+    borderRadius: 3,
+    borderTopWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
   },
-  radiant: { top: 1, backgroundColor: theme.radiant },
-  dire: { bottom: 1, backgroundColor: theme.dire },
+  radiant: {
+    borderTopColor: theme.radiant,
+    backgroundColor: faded(theme.radiant, 0.14),
+  },
+  dire: {
+    borderBottomColor: theme.dire,
+    backgroundColor: faded(theme.dire, 0.16),
+  },
   noBans: { paddingVertical: 4 },
 })

@@ -36,7 +36,10 @@ export function describe(
       t('match.log.lost', { building: buildingName(t, buildingKey) }),
     ]
   if (entry.type === 'buyback') return [hero, t('match.log.boughtBack')]
-  return side
-    ? [teams[side].name, t('match.log.tookRoshan')]
-    : [t('match.map.roshan'), t('match.log.roshanFell')]
+  return [
+    t('match.map.roshan'),
+    side
+      ? t('match.log.roshanTaken', { team: teams[side].short })
+      : t('match.log.roshanFell'),
+  ]
 }

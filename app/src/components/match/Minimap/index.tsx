@@ -3,29 +3,23 @@ import { mapOf } from '@lmt/core/maps/maps'
 import { MAP_CELLS, NO_HERO, type GameDetail } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
-import partition from 'lodash/partition'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { spreadOut } from '../../../functions/mapMarkers'
 import { playerKey } from '../../../functions/scoreboardSort'
-import { runningSince } from '../../../hooks/useMoment'
-import { GAP, theme } from '../../../themes'
+import { theme } from '../../../themes'
 import { Text } from '../../ui/Text'
 import { HeroMarker } from './HeroMarker'
 import { Landmarks } from './Landmarks'
-import { STRIP_HEIGHT, styles } from './styles'
+import { styles } from './styles'
 import { Terrain } from './Terrain'
-import { Timers } from './Timers'
 
 /** Half a poll: long enough to read as walking, short enough to show where a hero is now. */
 const GLIDE_MS = 2500
 /** Stacked markers may overlap this much and still be told apart. */
 const SPACING = 0.85
-
-/** What the panel needs below its square. */
-export const MAP_FOOT = STRIP_HEIGHT + GAP
 
 interface Props {
   game: GameHeader
@@ -34,7 +28,6 @@ interface Props {
   size: number
   /** How fast the stats are playing; 0 while the fan moves the timeline. */
   speed: number
-  showsTimers?: boolean
   onOpenPlayer(playerKey: string): void
 }
 
@@ -43,7 +36,6 @@ export const Minimap = memo(function Minimap({
   detail,
   size,
   speed,
-  showsTimers = true,
   onOpenPlayer,
 }: Props): ReactNode {
   const { t } = useTranslation()
@@ -53,9 +45,8 @@ export const Minimap = memo(function Minimap({
   const scale = size / MAP_CELLS
   const markerSize = clamp(Math.round(size / 12), 20, 38)
 
-  const [dead, alive] = partition(
-    detail.players.filter(({ heroId }) => heroId !== NO_HERO),
-    ({ respawnSec }) => respawnSec > 0,
+  const alive = detail.players.filter(
+    ({ heroId, respawnSec }) => heroId !== NO_HERO && respawnSec === 0,
   )
   const seen = alive.flatMap((player) =>
     player.x === null || player.y === null
@@ -64,57 +55,47 @@ export const Minimap = memo(function Minimap({
   )
   const spread = spreadOut(seen, (markerSize * SPACING) / scale)
   return (
-    <View style={styles.panel}>
-      <View
-        role='group'
-        aria-label={t('match.tabs.map')}
-        style={[styles.map, { width: size, height: size }]}
+    <View
+      role='group'
+      aria-label={t('match.tabs.map')}
+      style={[styles.map, { width: size, height: size }]}
+    >
+      <Terrain
+        map={map}
+        size={size}
+      />
+      <Landmarks
+        map={map}
+        size={size}
+        fallen={detail.fallenBuildings}
+        isRoshanUp={detail.roshanSec === 0}
+      />
+      <Text
+        bold
+        dense
+        variant='subtext'
+        color={theme.text}
+        style={styles.stamp}
       >
-        <Terrain
-          map={map}
-          size={size}
-        />
-        <Landmarks
-          map={map}
-          size={size}
-          fallen={detail.fallenBuildings}
-          isRoshanUp={detail.roshanSec === 0}
-        />
-        <Text
-          bold
-          dense
-          variant='subtext'
-          color={theme.text}
-          style={styles.stamp}
-        >
-          {game.status === 'draft'
-            ? t('common.phase.draft')
-            : t('match.map.at', { clock: formatClock(game.clockSec) })}
-        </Text>
-        {seen.map(({ player, x, y }, index) => {
-          const at = spread[index] ?? { x, y }
-          return (
-            <HeroMarker
-              // A new size would otherwise glide every hero across the map.
-              key={`${playerKey(player)}@${size}`}
-              player={player}
-              sighting={{ x, y, clockSec: game.clockSec }}
-              at={{ x: at.x * scale, y: at.y * scale }}
-              size={markerSize}
-              glideMs={glideMs}
-              onOpen={onOpenPlayer}
-            />
-          )
-        })}
-      </View>
-      {showsTimers && (
-        <Timers
-          dead={dead}
-          roshanSec={detail.roshanSec}
-          since={runningSince(game)}
-          isNarrow={size < 300 || dead.length > 2}
-        />
-      )}
+        {game.status === 'draft'
+          ? t('common.phase.draft')
+          : t('match.map.at', { clock: formatClock(game.clockSec) })}
+      </Text>
+      {seen.map(({ player, x, y }, index) => {
+        const at = spread[index] ?? { x, y }
+        return (
+          <HeroMarker
+            // A new size would otherwise glide every hero across the map.
+            key={`${playerKey(player)}@${size}`}
+            player={player}
+            sighting={{ x, y, clockSec: game.clockSec }}
+            at={{ x: at.x * scale, y: at.y * scale }}
+            size={markerSize}
+            glideMs={glideMs}
+            onOpen={onOpenPlayer}
+          />
+        )
+      })}
     </View>
   )
 })

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { colors, faded } from '../../../colors'
-import { GAP, PADDING, RADIUS, theme } from '../../../themes'
-
-export const STRIP_HEIGHT = 44
+import { GAP, RADIUS, theme } from '../../../themes'
 
 export const terrainColors = {
   edge: '#151917',
@@ -18,8 +16,8 @@ export const terrainColors = {
 }
 
 export const styles = StyleSheet.create({
-  panel: { gap: GAP, alignItems: 'center' },
   map: {
+    alignSelf: 'center',
     borderRadius: RADIUS,
     overflow: 'hidden',
     backgroundColor: terrainColors.edge,
@@ -54,14 +52,4 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: faded(colors.night, 0.85),
   },
-  strip: {
-    alignSelf: 'stretch',
-    height: STRIP_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: 0,
-    paddingHorizontal: PADDING,
-  },
-  dead: { alignItems: 'center', gap: GAP },
-  timer: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 })

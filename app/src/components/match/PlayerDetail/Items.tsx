@@ -65,7 +65,13 @@ export const Items = memo(function Items({
         {t('match.player.items')}
       </Text>
       <View style={styles.slots}>
-        {itemSlots({ items, purchases }).map((held, slot) => (<TimedItem key={slot} {...(held ?? EMPTY_SLOT)} size={42} />))}
+        {itemSlots({ items, purchases }).map((held, slot) => (
+          <TimedItem
+            key={slot}
+            {...(held ?? EMPTY_SLOT)}
+            size={42}
+          />
+        ))}
       </View>
       {build.length > 0 && (
         <Text variant='subtext'>{t('match.player.build')}</Text>

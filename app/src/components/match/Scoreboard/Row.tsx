@@ -25,6 +25,8 @@ interface Props {
   canBuyBack: boolean
   /** Null for a finished game, whose timers mean nothing. */
   timers: { since: number | null } | null
+  /** False in the draft, when all of them are 0. */
+  hasFigures: boolean
   itemSize: number
   isOneLine: boolean
   onOpen(playerKey: string): void
@@ -56,6 +58,7 @@ export function Row({
   barShare,
   canBuyBack,
   timers,
+  hasFigures,
   itemSize,
   isOneLine,
   onOpen,
@@ -111,32 +114,36 @@ export function Row({
               color={theme.gold}
             />
           )}
-          <View style={styles.purse}>
-            {canBuyBack && (
-              <Icon
-                name='autorenew'
-                size={12}
-                color={theme.gold}
+          {hasFigures && (
+            <>
+              <View style={styles.purse}>
+                <Icon
+                  name={canBuyBack ? 'autorenew' : 'paid'}
+                  size={12}
+                  color={canBuyBack ? theme.gold : theme.subtext}
+                />
+                <Text
+                  dense
+                  variant='caption'
+                  color={canBuyBack ? theme.gold : theme.subtext}
+                >
+                  {format.whole(player.gold)}
+                </Text>
+              </View>
+              <Items
+                items={player.items}
+                size={itemSize}
               />
-            )}
-            <Text
-              dense
-              variant='caption'
-              color={canBuyBack ? theme.gold : theme.subtext}
-            >
-              {format.whole(player.gold)}
-            </Text>
-          </View>
-          <Items
-            items={player.items}
-            size={itemSize}
-          />
+            </>
+          )}
         </View>
-        <Figures
-          player={player}
-          sorted={sorted}
-          isOneLine={isOneLine}
-        />
+        {hasFigures && (
+          <Figures
+            player={player}
+            sorted={sorted}
+            isOneLine={isOneLine}
+          />
+        )}
       </View>
     </Touchable>
   )

@@ -1,4 +1,5 @@
 import { hasBuyback } from '@lmt/core/game/buyback'
+import { TEAM_SIZE } from '@lmt/core/game/draft'
 import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
@@ -16,15 +17,17 @@ import { Place } from './Place'
 import { Row } from './Row'
 import { styles } from './styles'
 
-const ROW_HEIGHT = 47
+const ROW_HEIGHT = { least: 46, most: 56 }
+/** The column headings and the key. */
+const FRAME_HEIGHT = 56
 const ONE_LINE_FROM = 660
 
 interface Props {
   game: GameHeader
   players: Player[]
   width: number
-  /** As tall as its rows, for a column that holds more below it. */
-  isPinned?: boolean
+  /** The room to fill. Without it, the board is as tall as its rows. */
+  height?: number
   onOpenPlayer(playerKey: string): void
 }
 
@@ -32,12 +35,17 @@ export const Scoreboard = memo(function Scoreboard({
   game,
   players,
   width,
-  isPinned = false,
+  height,
   onOpenPlayer,
 }: Props): ReactNode {
   const { t } = useTranslation()
   const sort = useScoreboardSort()
-  const rowHeight = ROW_HEIGHT * useDenseScale()
+  const fitting = Math.floor(((height ?? 0) - FRAME_HEIGHT) / (2 * TEAM_SIZE))
+  const rowHeight = clamp(
+    fitting,
+    ROW_HEIGHT.least * useDenseScale(),
+    ROW_HEIGHT.most,
+  )
   if (players.length === 0)
     return (
       <Notice
@@ -51,7 +59,7 @@ export const Scoreboard = memo(function Scoreboard({
   const isOneLine = width >= ONE_LINE_FROM
   const timers = game.status === 'live' ? { since: runningSince(game) } : null
   return (
-    <View style={[styles.board, isPinned && styles.pinned]}>
+    <View style={[styles.board, height === undefined && styles.pinned]}>
       <Columns
         sort={sort}
         isOneLine={isOneLine}
@@ -72,6 +80,7 @@ export const Scoreboard = memo(function Scoreboard({
                   timers !== null && hasBuyback(player, game.clockSec)
                 }
                 timers={timers}
+                hasFigures={game.status !== 'draft'}
                 itemSize={clamp(Math.floor(width / 19), 16, 22)}
                 isOneLine={isOneLine}
                 onOpen={onOpenPlayer}

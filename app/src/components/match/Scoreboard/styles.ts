@@ -80,8 +80,8 @@ export const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 1,
+    marginLeft: 2,
+    gap: 2,
   },
   key: {
     flexDirection: 'row',

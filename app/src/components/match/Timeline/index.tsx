@@ -136,7 +136,7 @@ export function Timeline({
           events={events}
           onSeek={(share) =>
             share === 1
-              ? replay.setPlayhead(null)
+              ? view.pickGame(game.number)
               : seek(spotAtShare(track, share), playhead?.isPlaying)
           }
         />

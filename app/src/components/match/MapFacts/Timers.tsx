@@ -1,0 +1,93 @@
+import { formatClock } from '@lmt/core/game/clock'
+import type { Player } from '@lmt/core/model/game'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { heroName } from '../../../functions/gameNames'
+import { playerKey } from '../../../functions/scoreboardSort'
+import { theme } from '../../../themes'
+import { Glyph } from '../../items/Glyph'
+import { HeroIcon } from '../../items/HeroIcon'
+import { Text } from '../../ui/Text'
+import { Countdown } from '../Countdown'
+import { styles } from './styles'
+
+export function Respawns({
+  players,
+  since,
+}: {
+  players: Player[]
+  since: number | null
+}): ReactNode {
+  const { t } = useTranslation()
+  const dead = players.filter(({ respawnSec }) => respawnSec > 0)
+  if (dead.length === 0)
+    return (
+      <Text
+        dense
+        color={theme.figure}
+      >
+        {t('match.map.allAlive')}
+      </Text>
+    )
+  return dead.map((player) => (
+    <View
+      key={playerKey(player)}
+      accessible
+      role='img'
+      aria-label={`${heroName(t, player.heroId)}, ${t('match.scoreboard.respawn', { seconds: player.respawnSec })}`}
+      style={styles.timer}
+    >
+      <HeroIcon
+        heroId={player.heroId}
+        size={24}
+      />
+      <Countdown
+        seconds={player.respawnSec}
+        since={since}
+        color={theme[player.side]}
+        format={(seconds) => t('match.map.seconds', { seconds })}
+      />
+    </View>
+  ))
+}
+
+export function RoshanTimer({
+  seconds,
+  since,
+}: {
+  seconds: number
+  since: number | null
+}): ReactNode {
+  const { t } = useTranslation()
+  const up = t('match.map.roshanUp')
+  return (
+    <View
+      accessible
+      role='img'
+      aria-label={`${t('match.map.roshan')}, ${seconds > 0 ? formatClock(seconds) : up}`}
+      style={styles.timer}
+    >
+      <Glyph
+        name='daemon-skull'
+        size={20}
+        color={theme.subtext}
+      />
+      {seconds > 0 ? (
+        <Countdown
+          seconds={seconds}
+          since={since}
+          color={theme.gold}
+          format={formatClock}
+        />
+      ) : (
+        <Text
+          bold
+          dense
+        >
+          {up}
+        </Text>
+      )}
+    </View>
+  )
+}

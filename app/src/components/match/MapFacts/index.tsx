@@ -1,0 +1,111 @@
+import {
+  BUILDING_KEYS,
+  buildingOf,
+  type Building,
+} from '@lmt/core/game/buildings'
+import { aegisHolder } from '@lmt/core/game/buyback'
+import type { GameDetail } from '@lmt/core/model/game'
+import { SIDES, type GameHeader } from '@lmt/core/model/series'
+import difference from 'lodash/difference'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { heroName } from '../../../functions/gameNames'
+import { runningSince } from '../../../hooks/useMoment'
+import type { TeamNames } from '../../../hooks/useTeamNames'
+import { theme } from '../../../themes'
+import { Card } from '../../ui/Card'
+import { Text } from '../../ui/Text'
+import { styles } from './styles'
+import { Respawns, RoshanTimer } from './Timers'
+
+interface Props {
+  game: GameHeader
+  detail: GameDetail
+  teams: TeamNames
+  /** One line of timers, where there is no room for the whole list. */
+  isStrip: boolean
+}
+
+/** What the map cannot draw: who is waiting to respawn, Roshan, and the count of buildings. */
+export function MapFacts({ game, detail, teams, isStrip }: Props): ReactNode {
+  const { t } = useTranslation()
+  const since = runningSince(game)
+  const respawns = (
+    <Respawns
+      players={detail.players}
+      since={since}
+    />
+  )
+  const roshan = (
+    <RoshanTimer
+      seconds={detail.roshanSec}
+      since={since}
+    />
+  )
+  if (isStrip) {
+    return (
+      <Card style={styles.strip}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.dead}
+        >
+          {respawns}
+        </ScrollView>
+        {roshan}
+      </Card>
+    )
+  }
+
+  const holder = aegisHolder(detail.players)
+  const standing = difference(BUILDING_KEYS, detail.fallenBuildings).map(
+    buildingOf,
+  )
+  const tally = (kind: Building['kind']): ReactNode =>
+    SIDES.map((side) => (
+      <Text
+        key={side}
+        bold
+        dense
+        color={theme[side]}
+      >
+        {teams[side].short}{' '}
+        {
+          standing.filter(
+            (building) => building.side === side && building.kind === kind,
+          ).length
+        }
+      </Text>
+    ))
+  const fact = (label: string, value: ReactNode): ReactNode => (
+    <View style={styles.fact}>
+      <Text
+        dense
+        variant='subtext'
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {value}
+    </View>
+  )
+  return (
+    <Card style={styles.list}>
+      {fact(t('match.map.towers'), tally('tower'))}
+      {fact(t('match.map.barracks'), tally('barracks'))}
+      {fact(t('match.map.roshan'), roshan)}
+      {fact(
+        t('match.map.aegis'),
+        <Text
+          bold
+          dense
+          color={holder ? theme[holder.side] : theme.subtext}
+        >
+          {holder ? heroName(t, holder.heroId) : '–'}
+        </Text>,
+      )}
+      {fact(t('match.map.respawning'), respawns)}
+    </Card>
+  )
+}

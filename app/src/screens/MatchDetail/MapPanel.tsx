@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { MapFacts } from '../../components/match/MapFacts'
+import { STRIP_HEIGHT } from '../../components/match/MapFacts/styles'
+import { Minimap } from '../../components/match/Minimap'
+import type { Size } from '../../hooks/useSize'
+import { GAP } from '../../themes'
+import type { GameOnShow } from './gameOnShow'
+import { styles } from './styles'
+
+/** What the facts need as a list. */
+const LIST = { width: 150, height: 170 }
+/** A map any smaller keeps all of its room. */
+const STRIP_FROM_HEIGHT = 250
+
+export const STRIP_ROOM = STRIP_HEIGHT + GAP
+
+/** The largest map that fits, with its facts in whatever room is left. */
+export function MapPanel({
+  game,
+  detail,
+  teams,
+  speed,
+  width,
+  height,
+  onOpenPlayer,
+}: GameOnShow & Size): ReactNode {
+  const isBeside = height >= LIST.height && width - height - GAP >= LIST.width
+  const hasFacts = isBeside || height >= STRIP_FROM_HEIGHT
+  const size = Math.floor(
+    Math.min(width, hasFacts && !isBeside ? height - STRIP_ROOM : height),
+  )
+  return (
+    <View style={[styles.stack, isBeside && styles.beside, { width }]}>
+      <Minimap
+        game={game}
+        detail={detail}
+        size={size}
+        speed={speed}
+        onOpenPlayer={onOpenPlayer}
+      />
+      {hasFacts && (
+        <MapFacts
+          game={game}
+          detail={detail}
+          teams={teams}
+          isStrip={!isBeside && height - size - GAP < LIST.height}
+        />
+      )}
+    </View>
+  )
+}
