@@ -1,25 +1,14 @@
-import type { Page } from '@playwright/test'
-import { picture, startLogoHost } from '../server/test/browse/support/logoHost'
 import { expect, test } from './support/fixtures'
+import {
+  cards,
+  heading,
+  RECENT,
+  UPCOMING,
+  watchRequests,
+} from './support/lists'
 import { TABLET } from './support/screens'
 
 const HOUR_MS = 3_600_000
-const RECENT = { route: '/matches?status=finished' }
-const UPCOMING = { route: '/matches?status=scheduled' }
-
-const cards = (page: Page, name: RegExp | string = / versus /) =>
-  page.getByRole('button', { name })
-const heading = (page: Page, name: RegExp | string) =>
-  page.getByRole('heading', { name, exact: true })
-
-/** The addresses that the page asks for from now on. */
-function watchRequests(page: Page, pattern: RegExp) {
-  const urls: string[] = []
-  page.on('request', (request) => {
-    if (pattern.test(request.url())) urls.push(request.url())
-  })
-  return urls
-}
 
 test('acceptance check 11: a match finished 3 days ago is in Recent, and opens without polling', async ({
   page,
@@ -246,35 +235,4 @@ test('the featured event has its table, its matches by day and a Follow button',
   await expect(
     page.getByRole('link', { name: /World Championship/ }),
   ).toBeVisible()
-})
-
-test('logos come from the backend, and none is fetched under data saver', async ({
-  page,
-  source,
-  standIn,
-}) => {
-  const host = await startLogoHost()
-  const logoSource = host.serve(await picture(300, 300))
-  const teams = [source.addTeam({ logoSource }), source.addTeam()] as const
-  source.addMatch({ teams: [...teams] })
-  const site = await standIn({ STEAM_API_URL: host.url })
-  await site.waitForMatch(UPCOMING)
-  const logos = watchRequests(page, /logo/)
-  async function toggleDataSaver() {
-    await page.getByRole('tab', { name: 'Settings' }).click()
-    await page.getByRole('switch', { name: /Data saver/ }).click()
-    await page.getByRole('tab', { name: 'Matches' }).click()
-  }
-
-  await site.open()
-  await toggleDataSaver()
-  await expect(cards(page)).toContainText('ABY')
-  expect(logos).toEqual([])
-
-  await toggleDataSaver()
-  await expect(cards(page).locator('img')).toHaveJSProperty('naturalWidth', 48)
-  await expect(cards(page)).toContainText('COP')
-  expect(logos.filter((url) => !url.startsWith(site.url))).toEqual([])
-  expect(host.hits(logoSource)).toBe(1)
-  await host.close()
 })
