@@ -22,8 +22,8 @@ afterEach(() => origin.close())
 
 const entries = (playlist) =>
   playlist.split('\n').filter((line) => line && !line.startsWith('#'))
-const file = (rendition, name, from = relay) =>
-  from.file({ channel: 'cast', rendition, file: name })
+const file = async (rendition, name, from = relay) =>
+  (await from.file({ channel: 'cast', rendition, file: name })).bytes
 const serve = (path, ...lines) =>
   origin.files.set(`cast/${path}`, ['#EXTM3U', ...lines].join('\r\n'))
 

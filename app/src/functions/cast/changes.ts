@@ -37,6 +37,12 @@ export const reload: Change = (session, now) => ({
   offer: null,
 })
 
+/** Another cap on quality is another source, which the player starts at the live edge. */
+export const recap: Change = (session, now) =>
+  session.mode === 'watch' && session.offer && wantsMedia(session)
+    ? { ...reload(session, now), load: session.load, offer: session.offer }
+    : session
+
 export const retry: Change = (session, now) =>
   reload({ ...session, failures: session.failures + 1 }, now)
 

@@ -16,17 +16,24 @@ export function useCastMedia(media: CastMedia): void {
 
   useEffect(() => allowBackground(player, isAudio), [player, isAudio])
 
-  const load = useEffectEvent(async () => {
+  const replace = useEffectEvent(() => {
     const metadata = { title: media.title, artist: media.artist }
-    await player.replaceAsync(uri && { uri, contentType: 'hls', metadata })
+    return player.replaceAsync(uri && { uri, contentType: 'hls', metadata })
   })
+  const followPause = useEffectEvent(() =>
+    uri && !isPaused ? player.play() : player.pause(),
+  )
+
   useEffect(() => {
-    load().catch(() => change(fail))
+    let isCurrent = true
+    replace().then(
+      () => isCurrent && followPause(),
+      () => isCurrent && change(fail),
+    )
+    return () => {
+      isCurrent = false
+    }
   }, [change, uri])
 
-  // A player that is told to play while it loads starts as soon as it can.
-  useEffect(() => {
-    if (uri && !isPaused) player.play()
-    else player.pause()
-  }, [player, uri, isPaused])
+  useEffect(() => followPause(), [isPaused])
 }

@@ -1,8 +1,8 @@
 import { castUrls } from '@lmt/core/views/stream'
 import type { VideoPlayer, VideoView } from 'expo-video'
-import { useEffect, useEffectEvent, type RefObject } from 'react'
+import { useEffect, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next'
-import { reload } from '../../functions/cast/changes'
+import { recap } from '../../functions/cast/changes'
 import { wantsMedia, type Session } from '../../functions/cast/session'
 import { backendUrl } from '../../services/backendUrl'
 import { usePlayer } from '../usePlayer'
@@ -50,10 +50,5 @@ export function usePlayback(
     }),
     artist: session.cast.channel,
   })
-
-  // Another cap is another source, which starts at the live edge.
-  const followCap = useEffectEvent(() => {
-    if (session.mode === 'watch' && session.offer) change(reload)
-  })
-  useEffect(() => followCap(), [maxHeight])
+  useEffect(() => change(recap), [change, maxHeight])
 }

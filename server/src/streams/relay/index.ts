@@ -3,6 +3,7 @@ import type { Cast } from '@lmt/core/model/cast'
 import createError from 'http-errors'
 import { LRUCache } from 'lru-cache'
 import { createResolvedCasts } from './casts'
+import { contentHash } from './contentHash'
 import { castOffer, masterPlaylist, videosUpTo } from './masters'
 import type { Origin } from './origin'
 import { findRendition, type Rendition } from './renditions'
@@ -19,6 +20,12 @@ export interface FileName {
   file: string
 }
 
+export interface MediaFile {
+  bytes: Buffer
+  /** Worked out once, so that megabytes are not hashed for every viewer. */
+  hash: string
+}
+
 /** Playlists come as text that names only this relay's files. */
 export interface Relay {
   mediaOf(channel: string): Cast['media']
@@ -26,7 +33,7 @@ export interface Relay {
   videoMaster(channel: string, maxHeight: number): Promise<string>
   audioMaster(channel: string): Promise<string>
   playlist(channel: string, rendition: string): Promise<string>
-  file(name: FileName): Promise<Buffer>
+  file(name: FileName): Promise<MediaFile>
   cachedBytes(): number
 }
 
@@ -50,9 +57,9 @@ export function createRelay(origin: Origin, cacheBytes = CACHE_BYTES): Relay {
     })
 
   // Viewers who ask while a file is on its way share that one fetch.
-  const files = new LRUCache<string, Buffer, FileName>({
+  const files = new LRUCache<string, MediaFile, FileName>({
     maxSize: cacheBytes,
-    sizeCalculation: (bytes) => bytes.length || 1,
+    sizeCalculation: ({ bytes }) => bytes.length || 1,
     ttl: FILE_LIFE_SEC * 1000,
     ttlAutopurge: true,
     ignoreFetchAbort: true,
@@ -61,7 +68,11 @@ export function createRelay(origin: Origin, cacheBytes = CACHE_BYTES): Relay {
         const location = await windows.locate(from, file)
         return location && origin.download(location, MOST_FILE_BYTES)
       })
-      return found(download, "The cast's playlist names no such file").bytes
+      const { bytes } = found(
+        download,
+        "The cast's playlist names no such file",
+      )
+      return { bytes, hash: contentHash(bytes) }
     },
   })
 

@@ -97,16 +97,13 @@ export const mediaRoutes =
       '/media/:channel/:rendition/:file',
       { schema: { hide: true, params: fileParams } },
       async ({ params }, reply) => {
-        const bytes = await relay.file(params)
+        const { bytes, hash } = await relay.file(params)
         const extension = params.file.split('.')[1] ?? ''
-        return (
-          reply
-            .type(CONTENT_TYPES[extension] ?? 'application/octet-stream')
-            .header('Cache-Control', `public, max-age=${FILE_LIFE_SEC}`)
-            // Set here, so that megabytes are not hashed for every viewer.
-            .header('ETag', `"${bytes.length}"`)
-            .send(bytes)
-        )
+        return reply
+          .type(CONTENT_TYPES[extension] ?? 'application/octet-stream')
+          .header('Cache-Control', `public, max-age=${FILE_LIFE_SEC}`)
+          .header('ETag', `"${hash}"`)
+          .send(bytes)
       },
     )
   }

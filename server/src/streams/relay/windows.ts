@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { LRUCache } from 'lru-cache'
 import { MOST_PLAYLIST_BYTES } from './casts'
+import { contentHash } from './contentHash'
 import type { Location, Origin } from './origin'
 import type { Rendition } from './renditions'
 import {
@@ -29,7 +29,7 @@ export function createWindows(origin: Origin): Windows {
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context }) {
       const { bytes } = await origin.download(context, MOST_SHARED_FILE_BYTES)
-      return createHash('sha256').update(bytes).digest('hex').slice(0, 12)
+      return contentHash(bytes)
     },
   })
 

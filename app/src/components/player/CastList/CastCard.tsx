@@ -4,16 +4,16 @@ import { openURL } from 'expo-linking'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { showSheet } from '../../../functions/cast/changes'
 import { isOver } from '../../../functions/cast/session'
 import { useCastText } from '../../../hooks/player/useCastText'
 import { useAccent } from '../../../hooks/useAccent'
 import { useOffline } from '../../../hooks/useOffline'
-import { useMatchSession, usePlayer } from '../../../hooks/usePlayer'
+import { useMatchSession } from '../../../hooks/usePlayer'
 import { LANGUAGE_NAMES } from '../../../resources/languageNames'
 import { Card } from '../../ui/Card'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
+import { SyncChip } from '../SyncChip'
 import { ModeButton } from './ModeButton'
 import { styles } from './styles'
 
@@ -27,7 +27,6 @@ export function CastCard({ matchId, cast }: Props): ReactNode {
   const text = useCastText()
   const accent = useAccent()
   const offline = useOffline()
-  const { change } = usePlayer()
   const session = useMatchSession(matchId)
   const own =
     session?.cast.channel === cast.channel && !isOver(session) ? session : null
@@ -72,13 +71,11 @@ export function CastCard({ matchId, cast }: Props): ReactNode {
           </View>
         )}
       </View>
-      {own && (
-        <Chip
-          icon='sync'
-          label={t('streams.sync.title')}
-          style={styles.sync}
-          onPress={() => change(showSheet('sync'))}
-        />
+      {/* An expanded video has this chip itself. */}
+      {own && (own.mode === 'listen' || own.size === 'docked') && (
+        <View style={styles.sync}>
+          <SyncChip session={own} />
+        </View>
       )}
     </Card>
   )

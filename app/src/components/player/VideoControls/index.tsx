@@ -6,8 +6,8 @@ import type { Session } from '../../../functions/cast/session'
 import { isHeld } from '../../../functions/cast/sync'
 import { useTrouble } from '../../../hooks/player/useTrouble'
 import { PlayButton } from '../PlayButton'
+import { SyncChip } from '../SyncChip'
 import { styles } from './styles'
-import { SyncChip } from './SyncChip'
 import { TopRow } from './TopRow'
 import { TroubleNote } from './TroubleNote'
 
@@ -70,7 +70,7 @@ export function VideoControls({ session }: { session: Session }): ReactNode {
           )}
         </View>
         <View style={styles.bottom}>
-          <SyncChip session={session} />
+          {!trouble && <SyncChip session={session} />}
         </View>
       </View>
     </View>

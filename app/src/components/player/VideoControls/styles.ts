@@ -33,7 +33,7 @@ export const styles = StyleSheet.create({
     borderRadius: PLAY_SIZE / 2,
     backgroundColor: SCRIM,
   },
-  bottom: { ...row, paddingHorizontal: GAP },
+  bottom: { ...row, minHeight: TOUCH, paddingHorizontal: GAP },
   trouble: {
     flexShrink: 1,
     alignItems: 'center',
