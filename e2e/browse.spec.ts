@@ -143,7 +143,11 @@ test('a search leads to a Team page, whose live match moves and opens', async ({
 
   const game = next.startGame()
   const { id } = await site.waitForMatch()
+  const refetched = page.waitForEvent('requestfinished', (request) =>
+    request.url().includes('/teams/'),
+  )
   await page.clock.runFor(15_000)
+  await refetched
   await expect(heading(page, 'Live')).toBeVisible()
   await expect(heading(page, 'Upcoming')).toBeHidden()
 
