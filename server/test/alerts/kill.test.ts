@@ -48,6 +48,8 @@ onBothDatabases((newDatabase) => {
         const { child, exited } = spawn()
         killAtStep(() => child.kill('SIGKILL'))
         await exited
+        // The dead backend's calls must not set off the next step.
+        relay.server.closeAllConnections()
         expect(child.signalCode).toBe('SIGKILL')
       }
 
