@@ -137,7 +137,7 @@ test('case 2: kills follow the team, on the list and in the header', async ({
     })
     .click()
 
-  await expect(page.getByLabel('Kills 10 to 25')).toBeVisible()
+  await expect(page.getByLabel('Kills 10 to 25', { exact: true })).toBeVisible()
   await expect(
     page.getByRole('button', { name: /^Abyss Wardens, Dire/ }),
   ).toBeVisible()

@@ -20,20 +20,23 @@ export interface MatchLayout {
 export function matchLayout(
   width: number,
   height: number,
-  video: 'none' | 'expanded' | 'docked',
+  cast: 'none' | 'audio' | 'expanded' | 'docked',
 ): MatchLayout {
+  const hasVideo = cast === 'expanded' || cast === 'docked'
   const isShort = height < SHORT_BELOW
   const hasOverview = width >= TWO_COLUMNS_FROM || (isShort && width > height)
   const pinsScoreboard = hasOverview && height >= TALL_FROM
-  const sharesHeight = !hasOverview && video !== 'none'
-  const isCramped = video === 'expanded' && height < ROOMY_FROM
-  const tabs: MatchTab[] = hasOverview
-    ? ['scoreboard', 'log', 'streams']
-    : ['scoreboard', 'map', 'log', 'graphs', 'streams']
+  const sharesHeight = !hasOverview && hasVideo
+  const isCramped = cast === 'expanded' && !hasOverview && height < ROOMY_FROM
+  // On a short screen, a cast leaves the overview too little room to be the only map.
+  const tabs: MatchTab[] =
+    hasOverview && !(isShort && cast !== 'none')
+      ? ['scoreboard', 'log', 'streams']
+      : ['scoreboard', 'map', 'log', 'graphs', 'streams']
   return {
     hasOverview,
     pinsScoreboard,
-    headerAboveOverview: hasOverview && isShort && video !== 'expanded',
+    headerAboveOverview: hasOverview && isShort && cast !== 'expanded',
     draft: isCramped
       ? 'none'
       : sharesHeight || height < ROOMY_FROM

@@ -9,14 +9,12 @@ interface Options {
   active?: boolean
   /** Polls even after the match is over, for its casts. */
   forCasts?: boolean
-  /** Polls while the app is in the background. */
-  inBackground?: boolean
 }
 
 /** A match's revisions and casts. However many use it, a match costs one request a tick. */
 export function useMatchFeed(
   matchId: string,
-  { active = true, forCasts = false, inBackground = false }: Options = {},
+  { active = true, forCasts = false }: Options = {},
 ): UseQueryResult<MatchFeed> {
   const intervalMs = usePollInterval('match')
   const canRest = (feed: MatchFeed | undefined): boolean =>
@@ -29,7 +27,7 @@ export function useMatchFeed(
       pollMatch(matchId, client.getQueryData(queryKey)),
     staleTime: ({ state }) => (canRest(state.data) ? Infinity : intervalMs),
     refetchInterval: ({ state }) => !canRest(state.data) && intervalMs,
-    refetchIntervalInBackground: inBackground,
+
     // The fold already shares what did not change.
     structuralSharing: false,
     subscribed: active,

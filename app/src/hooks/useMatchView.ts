@@ -5,15 +5,18 @@ import { useIsFocused } from '@react-navigation/native'
 import { skipToken, type UseQueryResult } from '@tanstack/react-query'
 import { useCallback, useMemo, useState } from 'react'
 import type { Spot } from '../functions/replay'
+import { mayHaveCasts } from '../functions/settled'
 import { trackOf, type Track } from '../functions/track'
 import { downloadGame } from '../services/feeds'
+import { serverNow } from '../services/serverClock'
+import { useCastTime } from './useCastTime'
 import { useMatchAt } from './useMatchAt'
 import { useMatchFeed } from './useMatchFeed'
 import type { MomentClock } from './useMoment'
 import { useCastDelay } from './usePlayer'
 import { useReplay, type Replay } from './useReplay'
 import { useScreenQuery } from './useScreenQuery'
-import { useServerNow } from './useServerNow'
+
 import { useSteadyState } from './useSteadyState'
 
 const NO_CASTS: Cast[] = []
@@ -46,10 +49,9 @@ export function useMatchView(matchId: string): MatchView {
   const feed = useMatchFeed(matchId, { active: useIsFocused() })
   const tape = feed.data?.tape
 
-  // The edge is the latest that the fan may see: now, or as far behind as their cast.
+  // The edge is the latest state that the fan may see.
   const { delayMs, frozenAt } = useCastDelay(matchId)
-  const now = useServerNow(delayMs > 0 && frozenAt === null)
-  const edgeTime = frozenAt ?? (delayMs > 0 ? now - delayMs : Infinity)
+  const edgeTime = useCastTime(matchId)
   const edge = useMatchAt(matchId, tape, edgeTime)
 
   const [picked, setPicked] = useState<number>()
@@ -71,12 +73,7 @@ export function useMatchView(matchId: string): MatchView {
   const edgeDetail =
     edge?.game && edge.game.id === gameId ? edge.game : earlierGame.data
 
-  const replay = useReplay(
-    matchId,
-    tape,
-    edgeHeader,
-    Math.min(edgeTime, now + 1000),
-  )
+  const replay = useReplay(matchId, tape, edgeHeader, edgeTime)
   const { playhead, moment, setPlayhead } = replay
   const shown = useSteadyState(
     matchId,
@@ -91,7 +88,10 @@ export function useMatchView(matchId: string): MatchView {
     gameNumber,
     header: shown?.series.games.find(({ id }) => id === gameId),
     detail: shown?.game && shown.game.id === gameId ? shown.game : edgeDetail,
-    casts: feed.data?.casts.value ?? NO_CASTS,
+    casts:
+      feed.data && mayHaveCasts(feed.data.tape.head, serverNow())
+        ? feed.data.casts.value
+        : NO_CASTS,
     clock: useMemo(
       () => ({ lagMs: delayMs, frozenAt: replayTime ?? frozenAt }),
       [delayMs, replayTime, frozenAt],

@@ -8,6 +8,7 @@ import {
   type Recording,
   type Spot,
 } from '../functions/replay'
+import { serverNow } from '../services/serverClock'
 import { isHistoryGone, useHistory } from './useHistory'
 
 const STEP_MS = 500
@@ -30,12 +31,12 @@ export interface Replay {
   setPlayhead(playhead: Playhead | null): void
 }
 
-/** Rewinds one game, never past `latestTime`. The history is downloaded only once a spot needs it. */
+/** Rewinds one game, never past `castTime`. The history is downloaded only once a spot needs it. */
 export function useReplay(
   matchId: string,
   tape: Tape | undefined,
   game: GameHeader | undefined,
-  latestTime: number,
+  castTime: number,
 ): Replay {
   const [chosen, setPlayhead] = useState<Playhead | null>(null)
   const [speed, setSpeed] = useState(1)
@@ -46,7 +47,11 @@ export function useReplay(
       ? {
           gameId: game.id,
           from: game.startedAt,
-          to: Math.min(game.endedAt ?? Infinity, latestTime),
+          to: Math.min(
+            game.endedAt ?? Infinity,
+            castTime,
+            Math.max(serverNow(), tape.head.time),
+          ),
           tapes: [tape],
         }
       : null

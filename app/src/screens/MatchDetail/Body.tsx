@@ -14,7 +14,7 @@ import { PlayerSlot } from '../../components/player/PlayerSlot'
 import { matchLayout, type MatchTab } from '../../functions/matchLayout'
 import { playerKey } from '../../functions/scoreboardSort'
 import type { MatchView } from '../../hooks/useMatchView'
-import { usePlayerLayout } from '../../hooks/usePlayer'
+import { usePlayer, usePlayerLayout } from '../../hooks/usePlayer'
 import { useSize } from '../../hooks/useSize'
 import { useTeamNames } from '../../hooks/useTeamNames'
 import { GAP } from '../../themes'
@@ -37,9 +37,11 @@ export function Body({
   const screen = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const video = usePlayerLayout(series.id)
+  const isListening = usePlayer().session?.mode === 'listen'
+  const cast = isListening ? 'audio' : video
   const layout = useMemo(
-    () => matchLayout(screen.width, screen.height, video),
-    [screen.width, screen.height, video],
+    () => matchLayout(screen.width, screen.height, cast),
+    [screen.width, screen.height, cast],
   )
   const teams = useTeamNames(series, game)
   const [chosenTab, setTab] = useState<MatchTab>('scoreboard')
@@ -124,13 +126,17 @@ export function Body({
     <View style={styles.body}>
       {hasOverview && (
         <View style={[styles.stack, { width: overviewWidth }]}>
-          {video !== 'none' && <PlayerSlot matchId={series.id} />}
+          <PlayerSlot matchId={series.id} />
           {isHeaderAside && header}
           {onShow && <Overview {...onShow} />}
         </View>
       )}
       <View style={styles.fill}>
-        {!hasOverview && video !== 'none' && <PlayerSlot matchId={series.id} />}
+        {!hasOverview && video !== 'none' && (
+          <View style={styles.aboveHeader}>
+            <PlayerSlot matchId={series.id} />
+          </View>
+        )}
         {!isHeaderAside && header}
         {onShow && player ? (
           <PlayerDetail

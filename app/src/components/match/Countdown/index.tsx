@@ -16,7 +16,8 @@ export function Countdown({
   format = String,
   ...props
 }: Props): ReactNode {
-  const leftSec = Math.max(seconds - useDriftSec(since), 0)
+  // Only the feed can say that it has run out.
+  const leftSec = Math.max(seconds - useDriftSec(since), 1)
   return (
     <Text
       bold
