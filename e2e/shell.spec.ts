@@ -1,3 +1,4 @@
+import { downloadsOf } from './support/downloads'
 import { expect, test } from './support/fixtures'
 
 const MEGABYTE = 1_000_000
@@ -31,30 +32,16 @@ test('the first load is under 1 MB, and the next only revalidates', async ({
   async function filesDownloaded() {
     await site.open()
     await expect(page.getByText('Abyss Wardens').first()).toBeVisible()
-    await page.waitForLoadState('networkidle')
-    return page.evaluate(() =>
-      performance
-        .getEntries()
-        .filter((entry) => entry instanceof PerformanceResourceTiming)
-        .filter(
-          ({ initiatorType }) =>
-            !['fetch', 'xmlhttprequest'].includes(initiatorType),
-        )
-        .filter(
-          ({ transferSize, deliveryType }) =>
-            transferSize > 0 && deliveryType !== 'cache',
-        )
-        .map(({ name, transferSize }) => ({ name, transferSize })),
-    )
+    return downloadsOf(page)
   }
 
+  // The larger of the two encodings, and the one that a browser asks for over plain HTTP.
+  await page.setExtraHTTPHeaders({ 'accept-encoding': 'gzip' })
   const first = await filesDownloaded()
-  expect(first.map(({ name }) => name).join()).toMatch(/\.js.*\.ttf/)
-  expect(first.reduce((sum, file) => sum + file.transferSize, 0)).toBeLessThan(
-    MEGABYTE,
-  )
+  expect(first.names.join()).toMatch(/\.js.*\.ttf/)
+  expect(first.bytes).toBeLessThan(MEGABYTE)
   await page.goto('about:blank')
-  expect(await filesDownloaded()).toEqual([])
+  expect((await filesDownloaded()).names).toEqual([])
 })
 
 test('the demo lists a live match', async ({ page, demo }) => {
