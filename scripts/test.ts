@@ -1,7 +1,7 @@
 // Runs the suites one after another, and sums the results from their own reports.
 import { spawnSync } from 'node:child_process'
-import { existsSync, readFileSync, rmSync } from 'node:fs'
-import { resolve } from 'node:path'
+import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs'
+import { dirname, resolve } from 'node:path'
 
 interface Tally {
   passed: number
@@ -83,6 +83,7 @@ if (unknown) {
   process.exit(2)
 }
 
+mkdirSync(dirname(REPORT), { recursive: true })
 const tallies = (asked.length > 0 ? asked : ['unit', 'app', 'browser']).map(run)
 const total = (key: keyof Tally): number =>
   tallies.reduce((sum, tally) => sum + tally[key], 0)
