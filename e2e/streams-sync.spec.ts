@@ -128,6 +128,10 @@ test.describe('while watching', () => {
 
     await player.press('Play')
     await player.expectPlaying()
+    const played = await player.video.evaluate(
+      (it: HTMLVideoElement) => it.played.length,
+    )
+    expect(played, 'stretches played, with a skip between them').toBe(1)
     await expect.poll(() => clockSec(page)).toBeGreaterThan(pausedAtSec)
     expect(await delaySec(page)).toBeGreaterThan(6)
   })

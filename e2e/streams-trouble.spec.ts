@@ -11,7 +11,8 @@ const GAME = { game: 8944752572, clock: 600 }
 const POLL_MS = 5000
 
 let origin: CastOrigin
-test.beforeEach(async () => {
+test.beforeEach(async ({ allowError }) => {
+  allowError(/Failed to load.*\/media\//)
   origin = await startCastOrigin(['caster'])
 })
 test.afterEach(() => origin.close())
@@ -30,6 +31,8 @@ async function expectNoPolls(page) {
   const polls: string[] = []
   page.on('request', (request) => polls.push(request.url()))
   await page.clock.runFor(4 * POLL_MS)
+  // Requests are reported in order, so any poll comes before this one.
+  await page.evaluate(() => fetch('/health').then(({ ok }) => ok))
   expect(polls.filter((url) => url.includes('/feed'))).toEqual([])
 }
 
@@ -90,8 +93,6 @@ test('case 24: audio and polling go on in the background, until the cast goes of
   await expectNoPolls(page)
 })
 
-test.beforeEach(({ allowError }) => allowError(/Failed to load.*\/media\//))
-
 test('expired addresses go unnoticed', async ({ page, feedPlayer }) => {
   await openCastMatch(feedPlayer)
   const player = playerOf(page)
@@ -115,13 +116,13 @@ test('a failing resolver is said and tried again, while the stats run', async ({
   await openCastMatch(feedPlayer)
   const player = playerOf(page)
   await player.choose('Watch', 'caster')
-  await expect(player.expanded).toContainText('The cast is not coming through')
+  await expect(player.expanded).toContainText('Not coming through')
   const clock = page.getByRole('timer')
   await expect(clock).not.toHaveText(await clock.innerText())
 
   await origin.offer(['caster'])
   await player.expectPlaying()
-  await expect(player.expanded).not.toContainText('not coming through')
+  await expect(player.expanded).not.toContainText('Not coming through')
 })
 
 test('a stall is said, and playing goes on when the origin does', async ({
@@ -132,7 +133,7 @@ test('a stall is said, and playing goes on when the origin does', async ({
   const player = playerOf(page)
   await player.start('Listen to', 'caster')
   origin.setTrouble('silent')
-  await expect(player.bar).toContainText(/Buffering|not coming through/)
+  await expect(player.bar).toContainText(/Buffering|Not coming through/)
   origin.setTrouble(null)
   await expect(player.bar).toContainText('audio only')
   await player.expectPlaying()

@@ -93,7 +93,7 @@ test('one tap switches between Watch and Listen', async ({ page }) => {
   const player = playerOf(page)
   await player.start('Watch', 'midlane_tv')
   await player.press('Switch to audio only')
-  await expect(player.video).toHaveAttribute('src', /audio\.m3u8/)
+  await expect(player.video).toHaveJSProperty('videoHeight', 0)
   await player.expectPlaying()
   await player.button('Switch to video').click()
   await expect(player.video).toHaveJSProperty('videoHeight', 480)
@@ -133,23 +133,42 @@ test('the chosen quality is played, until data saver caps it at 360p', async ({
   await expect(page.getByRole('radio', { name: /480p/ })).toBeDisabled()
 })
 
-test('a browser with no HLS of its own loads hls.js, and only then', async ({
+test('hls.js is downloaded with the first cast, and not before', async ({
   page,
 }) => {
-  const scripts: string[] = []
-  page.on('request', (request) => scripts.push(request.url()))
-  await page.addInitScript(() => {
-    HTMLMediaElement.prototype.canPlayType = () => ''
-  })
-  await page.reload()
+  const hasLibrary = () =>
+    page.evaluate(() =>
+      performance.getEntries().some(({ name }) => /hls-\w+\.js/.test(name)),
+    )
   await expect(page.getByRole('tab', { name: 'Streams' })).toBeVisible()
-  expect(scripts.join()).not.toMatch(/hls-\w+\.js/)
+  expect(await hasLibrary()).toBe(false)
+  await playerOf(page).start('Watch', 'midlane_tv')
+  expect(await hasLibrary()).toBe(true)
+})
 
+test('a browser that hls.js cannot run in plays with its own HLS', async ({
+  page,
+}) => {
+  await page.addInitScript(() => delete window.MediaSource)
+  await page.reload()
   const player = playerOf(page)
   await player.start('Watch', 'midlane_tv')
-  await expect(player.video).toHaveAttribute('src', /^blob:/)
-  await player.press('Switch to audio only')
-  await expect(player.video).toHaveJSProperty('videoHeight', 0)
+  await expect(player.video).toHaveAttribute('src', /video\.m3u8/)
+})
+
+test('a tap on faded controls only brings them back', async ({ page }) => {
+  const player = playerOf(page)
+  await page.getByRole('tab', { name: 'Streams' }).tap()
+  await player.button(/^Watch midlane_tv/).tap()
+  await player.expectPlaying()
+  const close = player.button('Close the video')
+  const isShown = () =>
+    close.evaluate((it) => it.checkVisibility({ opacityProperty: true }))
+  await expect.poll(isShown).toBe(false)
+
+  const { x, y } = (await close.boundingBox())!
+  await page.touchscreen.tap(x + 22, y + 22)
+  await expect.poll(isShown).toBe(true)
   await player.expectPlaying()
 })
 

@@ -18,6 +18,8 @@ export interface CastDelay {
 }
 
 export const NUDGE_MS = 5000
+/** A player pauses for about this long as its cast ends, which sets no delay. */
+const BLINK_MS = 500
 
 export const syncAt = (offsetMs: number): Sync => ({
   offsetMs,
@@ -39,6 +41,7 @@ export function thaw(sync: Sync, now: number): Sync {
   if (!sync.frozen) return sync
   const { grows } = sync.frozen
   const grownMs = castDelay(sync, now).delayMs - sync.offsetMs - sync.lagMs
+  if (grownMs < BLINK_MS) return { ...sync, frozen: null }
   return { ...sync, [grows]: sync[grows] + grownMs, frozen: null }
 }
 

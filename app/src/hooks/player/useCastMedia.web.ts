@@ -4,16 +4,20 @@ import { fail, pause } from '../../functions/cast/changes'
 import { usePlayer } from '../usePlayer'
 import type { CastMedia } from './castMedia'
 
-const HLS_TYPE = 'application/vnd.apple.mpegurl'
+/**
+ * Firefox has no HLS, and Chromium's skips to the live edge after a pause, out of step with the
+ * stats. So hls.js plays wherever it can, which leaves only iPhones to their own.
+ */
+const usesLibrary = 'MediaSource' in window
+const loadLibrary = (): Promise<typeof import('hls.js')> => import('hls.js')
 
-/** For browsers with no HLS of their own. The library is downloaded on first use. */
 async function attachLibrary(
   video: HTMLVideoElement,
   uri: string,
   signal: AbortSignal,
   onFailure: () => void,
 ): Promise<void> {
-  const { default: Hls } = await import('hls.js')
+  const { default: Hls } = await loadLibrary()
   if (signal.aborted) return
   const hls = new Hls({ backBufferLength: 30 })
   signal.addEventListener('abort', () => hls.destroy())
@@ -26,13 +30,19 @@ export function useCastMedia(media: CastMedia): void {
   const { change } = usePlayer()
   const { view, uri, isPaused, title, artist } = media
 
+  // Downloaded with the first cast, while the backend resolves it.
+  useEffect(() => {
+    if (usesLibrary) loadLibrary().catch(() => {})
+  }, [])
+
   useEffect(() => {
     const video: HTMLVideoElement | undefined = view.current?.nativeRef.current
     if (!video || !uri) return
     const loading = new AbortController()
     const onFailure = (): void => change(fail)
-    if (video.canPlayType(HLS_TYPE)) video.setAttribute('src', uri)
-    else attachLibrary(video, uri, loading.signal, onFailure).catch(onFailure)
+    if (usesLibrary)
+      attachLibrary(video, uri, loading.signal, onFailure).catch(onFailure)
+    else video.setAttribute('src', uri)
     return () => {
       loading.abort()
       video.removeAttribute('src')

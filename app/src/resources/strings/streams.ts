@@ -33,8 +33,8 @@ export const en = {
   trouble: {
     connecting: 'Connecting…',
     buffering: 'Buffering…',
-    retrying: 'The cast is not coming through. Trying again…',
-    offline: 'No connection. The cast resumes when you are back.',
+    retrying: 'Not coming through. Retrying…',
+    offline: 'No connection. Waiting for it…',
     noAudio: 'Audio-only not offered for this stream',
     ended: 'This cast has ended',
   },
@@ -104,8 +104,8 @@ export const pt: typeof en = {
   trouble: {
     connecting: 'Conectando…',
     buffering: 'Carregando…',
-    retrying: 'A transmissão não está chegando. Tentando de novo…',
-    offline: 'Sem conexão. A transmissão continua quando ela voltar.',
+    retrying: 'Sem sinal. Tentando de novo…',
+    offline: 'Sem conexão. Aguardando…',
     noAudio: 'Esta transmissão não oferece só áudio',
     ended: 'Esta transmissão terminou',
   },

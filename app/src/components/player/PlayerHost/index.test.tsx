@@ -145,7 +145,7 @@ test('buffering is not a pause, and an error loads the cast again', async () => 
   expect(screen.getByText('Buffering…')).toBeOnTheScreen()
 
   report('error')
-  expect(screen.getByText(/not coming through/)).toBeOnTheScreen()
+  expect(screen.getByText(/Not coming through/)).toBeOnTheScreen()
   await pass(2000)
   await pass(0)
   report('readyToPlay')

@@ -33,7 +33,6 @@ export function VideoControls({ session }: { session: Session }): ReactNode {
   return (
     <View
       style={styles.fill}
-      onFocus={wake}
       onPointerMove={({ nativeEvent }) =>
         nativeEvent.pointerType === 'mouse' && wake()
       }
@@ -42,11 +41,12 @@ export function VideoControls({ session }: { session: Session }): ReactNode {
         accessible={false}
         focusable={false}
         aria-label={t('streams.player.controls')}
-        style={styles.fill}
+        style={[styles.fill, !isShown && styles.overControls]}
         onPress={() => (isShown ? setRestedAfter(wakes) : wake())}
       />
       {/* Faded controls stay in the tree, where screen readers and keyboards reach them. */}
       <View
+        onFocus={wake}
         style={[
           styles.layer,
           !isShown && styles.faded,

@@ -16,7 +16,8 @@ const row = {
 export const styles = StyleSheet.create({
   fill: StyleSheet.absoluteFill,
   layer: { flex: 1, backgroundColor: SCRIM, pointerEvents: 'box-none' },
-  faded: { opacity: 0, pointerEvents: 'none' },
+  faded: { opacity: 0 },
+  overControls: { zIndex: 1 },
   top: row,
   title: { ...row, flex: 1 },
   channel: { flexShrink: 1 },
