@@ -114,7 +114,7 @@ test('the draft fills as it goes and says whose turn it is', async ({
 
   game.setDraft(7)
   await expect(page.getByLabel(/^Ban to come/)).toHaveCount(7)
-  await expect(page.getByText('to pick')).toBeVisible()
+  await expect(page.getByText('to pick', { exact: true })).toBeVisible()
   await bans(page).nth(2).click()
   await expect(page.getByRole('status')).toHaveText(
     /banned by Copper Foxes\s+Step 3, phase 1$/,

@@ -33,6 +33,7 @@ export const en = {
     pickToCome: 'Pick to come · {{team}}',
     toBan: 'to ban',
     toPick: 'to pick',
+    picking: 'Picking…',
   },
   stat: {
     team: 'Team',
@@ -199,6 +200,7 @@ export const pt: typeof en = {
     pickToCome: 'Escolha a fazer · {{team}}',
     toBan: 'bane',
     toPick: 'escolhe',
+    picking: 'Escolhendo…',
   },
   stat: {
     team: 'Equipe',

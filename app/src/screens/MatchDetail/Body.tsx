@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Draft } from '../../components/match/Draft'
 import { Header } from '../../components/match/Header'
 import { PlayerDetail } from '../../components/match/PlayerDetail'
-import { Scoreboard } from '../../components/match/Scoreboard'
 import { Tabs } from '../../components/match/Tabs'
 import { CastList } from '../../components/player/CastList'
 import { PlayerSlot } from '../../components/player/PlayerSlot'
@@ -150,11 +149,13 @@ export function Body({
         ) : (
           <>
             {onShow && layout.pinsScoreboard && (
-              <Scoreboard
-                game={game}
-                players={detail.players}
+              <Panel
+                isPinned
+                tab='scoreboard'
+                onShow={onShow}
                 width={width}
-                onOpenPlayer={onOpenPlayer}
+                height={height}
+                onJump={view.seek}
               />
             )}
             <Tabs

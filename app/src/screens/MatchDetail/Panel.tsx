@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { Graphs } from '../../components/match/Graphs'
+import { LineUps } from '../../components/match/LineUps'
 import { Log } from '../../components/match/Log'
 import { Scoreboard } from '../../components/match/Scoreboard'
 import type { MatchTab } from '../../functions/matchLayout'
@@ -15,6 +16,8 @@ const SHORTEST_MAP = 270
 interface Props extends Size {
   tab: Exclude<MatchTab, 'streams'>
   onShow: GameOnShow
+  /** For the scoreboard: as tall as its rows, whatever the height. */
+  isPinned?: boolean
   onJump(spot: Spot): void
 }
 
@@ -23,17 +26,27 @@ export function Panel({
   onShow,
   width,
   height,
+  isPinned = false,
   onJump,
 }: Props): ReactNode {
   const { game, detail, teams, onOpenPlayer } = onShow
   switch (tab) {
     case 'scoreboard':
+      if (game.status === 'draft')
+        return (
+          <LineUps
+            detail={detail}
+            teams={teams}
+            isPinned={isPinned}
+          />
+        )
+
       return (
         <Scoreboard
           game={game}
           players={detail.players}
           width={width}
-          height={height}
+          height={isPinned ? undefined : height}
           onOpenPlayer={onOpenPlayer}
         />
       )

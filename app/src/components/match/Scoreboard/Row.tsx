@@ -25,8 +25,6 @@ interface Props {
   canBuyBack: boolean
   /** Null for a finished game, whose timers mean nothing. */
   timers: { since: number | null } | null
-  /** False in the draft, when all of them are 0. */
-  hasFigures: boolean
   itemSize: number
   isOneLine: boolean
   onOpen(playerKey: string): void
@@ -58,7 +56,6 @@ export function Row({
   barShare,
   canBuyBack,
   timers,
-  hasFigures,
   itemSize,
   isOneLine,
   onOpen,
@@ -114,36 +111,32 @@ export function Row({
               color={theme.gold}
             />
           )}
-          {hasFigures && (
-            <>
-              <View style={styles.purse}>
-                <Icon
-                  name={canBuyBack ? 'autorenew' : 'paid'}
-                  size={12}
-                  color={canBuyBack ? theme.gold : theme.subtext}
-                />
-                <Text
-                  dense
-                  variant='caption'
-                  color={canBuyBack ? theme.gold : theme.subtext}
-                >
-                  {format.whole(player.gold)}
-                </Text>
-              </View>
-              <Items
-                items={player.items}
-                size={itemSize}
-              />
-            </>
-          )}
-        </View>
-        {hasFigures && (
-          <Figures
-            player={player}
-            sorted={sorted}
-            isOneLine={isOneLine}
+
+          <View style={styles.purse}>
+            <Icon
+              name={canBuyBack ? 'autorenew' : 'paid'}
+              size={12}
+              color={canBuyBack ? theme.gold : theme.subtext}
+            />
+            <Text
+              dense
+              variant='caption'
+              color={canBuyBack ? theme.gold : theme.subtext}
+            >
+              {format.whole(player.gold)}
+            </Text>
+          </View>
+          <Items
+            items={player.items}
+            size={itemSize}
           />
-        )}
+        </View>
+
+        <Figures
+          player={player}
+          sorted={sorted}
+          isOneLine={isOneLine}
+        />
       </View>
     </Touchable>
   )

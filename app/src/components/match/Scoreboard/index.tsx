@@ -80,7 +80,7 @@ export const Scoreboard = memo(function Scoreboard({
                   timers !== null && hasBuyback(player, game.clockSec)
                 }
                 timers={timers}
-                hasFigures={game.status !== 'draft'}
+
                 itemSize={clamp(Math.floor(width / 19), 16, 22)}
                 isOneLine={isOneLine}
                 onOpen={onOpenPlayer}
