@@ -27,6 +27,7 @@ export class Store extends EventEmitter<{ change: [Board] }> {
   readonly db: Db
   readonly #turns = new Mutex()
   #featurable: LeagueInfo[] = []
+  #waitingCatchUp: Promise<void> | null = null
   #term = 0
 
   constructor(
@@ -37,14 +38,16 @@ export class Store extends EventEmitter<{ change: [Board] }> {
     this.db = database.db
   }
 
+  /** Calls that come while one is waiting its turn share it, so a slow backend builds no queue. */
   catchUp(): Promise<void> {
-    return this.#turns.runExclusive(async () => {
+    return (this.#waitingCatchUp ??= this.#turns.runExclusive(async () => {
+      this.#waitingCatchUp = null
       const since = Date.now() - HELD_AFTER_END_MS
       const matches = await readCurrent(this.db, since, this.board.matches)
       const casts = await readCasts(this.db)
       this.#featurable = await readFeaturable(this.db, this.chosenLeagueId)
       this.#publish({ matches, casts })
-    })
+    }))
   }
 
   /** Makes this backend the one that may write. Whatever an earlier leader still tries fails. */
