@@ -61,7 +61,7 @@ export const en = {
     stop: 'Back to live stats',
     ahead:
       'The cast is {{span}} ahead of the stats, so they stay live and spoil nothing.',
-    badClock: 'Enter minutes and seconds, such as 30:32.',
+    badClock: 'Enter minutes and seconds, such as 30:32 or 3032.',
     tooFar: 'The game did not show that clock in the last 15 minutes.',
     noClock: 'The game clock has not started. Pause the stats instead.',
     noHistory: 'The last few minutes have not loaded yet. Try again.',
@@ -133,7 +133,7 @@ export const pt: typeof en = {
     stop: 'Voltar ao vivo',
     ahead:
       'A transmissão está {{span}} à frente das estatísticas, que seguem ao vivo sem revelar nada.',
-    badClock: 'Digite minutos e segundos, como 30:32.',
+    badClock: 'Digite minutos e segundos, como 30:32 ou 3032.',
     tooFar: 'O jogo não mostrou esse tempo nos últimos 15 minutos.',
     noClock: 'O relógio do jogo não começou. Pause as estatísticas.',
     noHistory: 'Os últimos minutos ainda não carregaram. Tente de novo.',

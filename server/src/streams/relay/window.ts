@@ -47,7 +47,7 @@ async function ownSegment(
     discontinuity,
     gap,
     map: map?.uri && { uri: await adopt(locate(map, base), 'mp4') },
-    key: key && { method: key.method, iv: key.iv, uri: keyUri },
+    key: key?.method && { method: key.method, iv: key.iv, uri: keyUri },
   })
 }
 

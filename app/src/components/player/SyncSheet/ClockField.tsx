@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TextInput, View } from 'react-native'
+import { Platform, TextInput, View } from 'react-native'
 import { parseClock } from '../../../functions/cast/clock'
 import { theme } from '../../../themes'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
+
+/** Only iOS has digits with a colon. Elsewhere "3032" and "30.32" do as well. */
+const KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
 
 interface Props {
   remark: string | null
@@ -25,8 +28,7 @@ export function ClockField({ remark, onSubmit }: Props): ReactNode {
           value={typed}
           placeholder='30:32'
           placeholderTextColor={theme.subtext}
-          // Android has no such keypad and opens its usual one, which has the colon too.
-          keyboardType='numbers-and-punctuation'
+          keyboardType={KEYPAD}
           keyboardAppearance='dark'
           enterKeyHint='done'
           autoComplete='off'
