@@ -28,8 +28,6 @@ const player = z.object({
   level: z.int().min(0).max(100),
   gold_per_min: gold,
   xp_per_min: gold,
-  ultimate_state: id,
-  ultimate_cooldown: timer,
   respawn_timer: timer,
   item0: slotItem,
   item1: slotItem,
@@ -37,8 +35,11 @@ const player = z.object({
   item3: slotItem,
   item4: slotItem,
   item5: slotItem,
-  position_x: z.number(),
-  position_y: z.number(),
+  // No event or total rests on these, so a game that lacks them is still worth showing.
+  ultimate_state: id.default(0),
+  ultimate_cooldown: timer.default(0),
+  position_x: z.number().default(0),
+  position_y: z.number().default(0),
 })
 
 const heroIds = z

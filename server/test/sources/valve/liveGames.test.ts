@@ -108,6 +108,15 @@ test('case 10: a bad game leaves the others unaffected', () => {
   })
 })
 
+test('a game without positions or ultimates is still read', () => {
+  const reply = textOf(game(1)).replace(/"(position|ultimate)_/g, '"other_')
+  const [frame] = parseLiveGames(reply).frames
+  expect(frame?.scoreboard?.radiant.players[0]).toMatchObject({
+    x: null,
+    ultimate: 'unlearned',
+  })
+})
+
 test('case 13: each mask bit fells exactly its building', () => {
   const names =
     'top_t1 top_t2 top_t3 mid_t1 mid_t2 mid_t3 bot_t1 bot_t2 bot_t3 top_t4 bot_t4 top_melee top_ranged mid_melee mid_ranged bot_melee bot_ranged'.split(
