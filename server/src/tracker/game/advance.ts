@@ -4,7 +4,7 @@ import { PAUSED_AFTER_DELIVERIES } from '@lmt/core/game/clock'
 import { netWorthDiff } from '@lmt/core/game/economy'
 import { mapVersionAt } from '@lmt/core/maps/maps'
 import type { GameDetail } from '@lmt/core/model/game'
-import type { GameHeader } from '@lmt/core/model/series'
+import type { GameHeader, Side } from '@lmt/core/model/series'
 import type { GameFrame, Scoreboard } from '../../sources/frames'
 import { advanceDraft } from './draft'
 import { withEvents } from './events'
@@ -79,6 +79,9 @@ export function advanceGame(
     clockSec > 0 && clockSec === heldSec
       ? (before?.header.stillDeliveries ?? 0) + 1
       : 0
+  // A side that comes zeroed keeps its kills, as its players keep their lines.
+  const killsOf = (side: Side, held = 0): number =>
+    board?.[side].kills || (board?.[side].players.some(isInPlay) ? 0 : held)
   return {
     detail,
     header: {
@@ -87,8 +90,8 @@ export function advanceGame(
       status: board && hasBegun(board) ? 'live' : 'draft',
       clockSec,
       radiantTeamId: frame.radiant.id,
-      killsRadiant: board?.radiant.kills ?? 0,
-      killsDire: board?.dire.kills ?? 0,
+      killsRadiant: killsOf('radiant', before?.header.killsRadiant),
+      killsDire: killsOf('dire', before?.header.killsDire),
       netWorthLead: netWorthDiff(detail.players),
       spectators: frame.spectators,
       winner: null,

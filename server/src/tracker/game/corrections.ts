@@ -1,6 +1,6 @@
 // A junk frame can look plausible. When the next one contradicts it, what it added is taken back.
 import type { GameDetail, GameEvent } from '@lmt/core/model/game'
-import { OUTAGE_SEC } from './interval'
+import { OUTAGE_SEC, type Interval } from './interval'
 
 const killsOf = (events: GameEvent[], heroId: number | null): GameEvent[] =>
   events.filter(({ victimHeroId }) => victimHeroId === heroId)
@@ -28,16 +28,16 @@ export function isBorneOut(
 export const withoutRefuted = (
   events: GameEvent[],
   detail: GameDetail,
-  clockSec: number,
+  { fromSec, toSec }: Interval,
 ): GameEvent[] =>
   events
     .map((event) =>
-      event.atSec > clockSec
-        ? { ...event, atSec: clockSec, earliestSec: null }
+      event.atSec > toSec
+        ? { ...event, atSec: toSec, earliestSec: null }
         : event,
     )
     .filter(
       (event, index) =>
-        clockSec - event.atSec > OUTAGE_SEC ||
+        fromSec - event.atSec >= OUTAGE_SEC ||
         isBorneOut(event, events.slice(0, index), detail),
     )

@@ -24,7 +24,7 @@ export function withEvents(
       eventIn(interval, { type: 'buyback', side, heroId }),
     )
 
-  const events = withoutRefuted(was.events, is, interval.toSec)
+  const events = withoutRefuted(was.events, is, interval)
   for (const event of [
     ...kills,
     ...buybacks,

@@ -1,7 +1,9 @@
 import { BLANK_EVENT, type GameEvent } from '@lmt/core/model/game'
 
-/** Past this, what changed between two frames can no longer be given a time. */
+/** Past this, an event between two frames can no longer be given a time. */
 export const OUTAGE_SEC = 30
+/** Builds and graphs change slowly, so they go on across a gap of up to this. */
+const BRIDGED_SEC = 90
 
 /** The game time between the frame that we hold and the new one. */
 export interface Interval {
@@ -10,6 +12,8 @@ export interface Interval {
   lengthSec: number
   /** False across an outage, and at first sight. */
   isWatched: boolean
+  /** Watched, or an outage short enough to carry builds and graphs across. */
+  isBridged: boolean
 }
 
 export function intervalOf(heldSec: number | null, toSec: number): Interval {
@@ -20,6 +24,7 @@ export function intervalOf(heldSec: number | null, toSec: number): Interval {
     toSec,
     lengthSec,
     isWatched: heldSec !== null && lengthSec <= OUTAGE_SEC,
+    isBridged: heldSec !== null && lengthSec <= BRIDGED_SEC,
   }
 }
 

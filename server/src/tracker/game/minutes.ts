@@ -1,29 +1,36 @@
 import { netWorthDiff, xpDiff } from '@lmt/core/game/economy'
 import type { GameDetail, GraphPoint, Player } from '@lmt/core/model/game'
+import range from 'lodash/range'
 import type { Interval } from './interval'
 
 /** A figure at the whole minute, from its values at both ends of the interval. */
 type Reading = (was: number, is: number) => number
 
-/** Adds the whole minute that the interval reaches, if it was seen. A minute is never added twice. */
-function withMinute<Point extends { minute: number }>(
+/** Adds the whole minutes that the interval reaches, if they were seen. A minute is never added twice. */
+function withMinutes<Point extends { minute: number }>(
   points: Point[],
-  { fromSec, toSec, lengthSec, isWatched }: Interval,
+  { fromSec, toSec, lengthSec, isBridged }: Interval,
   pointAt: (minute: number, read: Reading) => Point,
 ): Point[] {
-  const minute = Math.floor(toSec / 60)
-  const lastMinute = points.at(-1)?.minute ?? -1
-  if (lastMinute > minute)
-    return points.filter((point) => point.minute <= minute)
-  const pastSec = toSec - minute * 60
-  const wasSeen = pastSec === 0 || (isWatched && fromSec <= minute * 60)
+  const reached = Math.floor(toSec / 60)
+  const held = points.at(-1)?.minute ?? -1
+  if (held > reached) return points.filter(({ minute }) => minute <= reached)
+  const first = Math.max(
+    held + 1,
+    Math.ceil((isBridged ? fromSec : toSec) / 60),
+  )
   // The clock reads 0 for all of the time before the horn, so minute 0 waits until it moves.
-  if (lastMinute === minute || toSec === 0 || !wasSeen) return points
-  const share = pastSec && pastSec / lengthSec
-  return [
-    ...points,
-    pointAt(minute, (was, is) => Math.round(is - (is - was) * share) + 0),
-  ]
+  if (first > reached || toSec === 0) return points
+  return points.concat(
+    range(first, reached + 1).map((minute) => {
+      const pastSec = toSec - minute * 60
+      const share = pastSec && pastSec / lengthSec
+      return pointAt(
+        minute,
+        (was, is) => Math.round(is - (is - was) * share) + 0,
+      )
+    }),
+  )
 }
 
 export const advanceGraph = (
@@ -31,7 +38,7 @@ export const advanceGraph = (
   players: Player[],
   interval: Interval,
 ): GraphPoint[] =>
-  withMinute(was.graph, interval, (minute, read) => ({
+  withMinutes(was.graph, interval, (minute, read) => ({
     minute,
     netWorthDiff: read(netWorthDiff(was.players), netWorthDiff(players)),
     xpDiff: read(
@@ -45,7 +52,7 @@ export const advanceNetWorths = (
   netWorth: number,
   interval: Interval,
 ): Player['netWorthByMinute'] =>
-  withMinute(held?.netWorthByMinute ?? [], interval, (minute, read) => ({
+  withMinutes(held?.netWorthByMinute ?? [], interval, (minute, read) => ({
     minute,
     netWorth: read(held?.netWorth ?? netWorth, netWorth),
   }))

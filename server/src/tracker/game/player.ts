@@ -15,7 +15,9 @@ export function advancePlayer(
 ): Player {
   // A hero who is new to us has a known history only if the game has just begun.
   const seen =
-    was || interval.fromSec === 0 ? interval : { ...interval, isWatched: false }
+    was || (interval.fromSec === 0 && interval.isWatched)
+      ? interval
+      : { ...interval, isBridged: false }
   const is: Player = {
     accountId: line.accountId,
     name,
@@ -39,8 +41,8 @@ export function advancePlayer(
     ultimateCooldownSec: line.ultimateCooldownSec,
     items: line.items,
     boughtBackAtSec: was?.boughtBackAtSec ?? null,
-    purchases: advancePurchases(was, line, seen.isWatched ? seen.toSec : null),
-    skills: advanceSkills(was?.skills ?? [], line, seen.isWatched),
+    purchases: advancePurchases(was, line, seen.isBridged ? seen.toSec : null),
+    skills: advanceSkills(was?.skills ?? [], line, seen.isBridged),
     kdaMarks: was?.kdaMarks ?? [],
     netWorthByMinute: advanceNetWorths(was, line.netWorth, seen),
   }

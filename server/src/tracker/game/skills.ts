@@ -76,12 +76,12 @@ function spreadOverLevels(
 export function advanceSkills(
   held: SkillPoint[],
   line: FramePlayer,
-  isWatched: boolean,
+  isSeen: boolean,
 ): SkillPoint[] {
   const points = newPoints(held, line)
   if (points.length === 0) return held
   return held.concat(
-    isWatched
+    isSeen
       ? spreadOverLevels(points, held, line.level)
       : points.map((abilityId) => ({ abilityId, level: null })),
   )

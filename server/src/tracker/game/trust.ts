@@ -1,13 +1,15 @@
 // Which frames to believe. Each test compares with what we hold, so none can refuse good frames for long.
 import {
+  BARRACKS,
   BUILDING_KEYS,
   buildingOf,
   type Building,
   type BuildingKey,
 } from '@lmt/core/game/buildings'
 import type { GameDetail, Player } from '@lmt/core/model/game'
-import { SIDES } from '@lmt/core/model/series'
+import { SIDES, type Side } from '@lmt/core/model/series'
 import groupBy from 'lodash/groupBy'
+import partition from 'lodash/partition'
 import sumBy from 'lodash/sumBy'
 import type { FramePlayer, Scoreboard } from '../../sources/frames'
 import type { TrackedGame } from './advance'
@@ -38,16 +40,17 @@ export const isInPlay = ({
   netWorth,
 }: Pick<Player, 'level' | 'netWorth'>): boolean => level > 0 && netWorth !== 0
 
-/** Some tower still stands, and no side has lost its barracks from behind a tier 3 tower. */
-const couldBeSiege = (standing: Building[]): boolean =>
-  standing.some(({ kind }) => kind === 'tower') &&
-  standing.every(
-    ({ side, rank }) =>
-      rank !== 't3' ||
-      standing.some(
-        (other) => other.side === side && other.kind === 'barracks',
-      ),
-  )
+/** Some tower still stands, no side has lost its barracks from behind a tier 3 tower, and none has lost every tower yet no barracks. */
+function couldBeSiege(standing: Building[]): boolean {
+  const isOrderly = (side: Side): boolean => {
+    const own = standing.filter((building) => building.side === side)
+    const [towers, barracks] = partition(own, { kind: 'tower' })
+    return barracks.length === 0
+      ? towers.every(({ rank }) => rank !== 't3')
+      : towers.length > 0 || barracks.length < BARRACKS.length
+  }
+  return standing.some(({ kind }) => kind === 'tower') && SIDES.every(isOrderly)
+}
 
 /** A mask of 0 is real only at the end of a siege that we saw, or may have missed. */
 function hasZeroedMask(

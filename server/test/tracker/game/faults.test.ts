@@ -73,6 +73,29 @@ describe('case 11: after one junk frame, the game is as if it had never come', (
     expect(detail.graph.at(-1)?.minute).toBe(12)
   })
 
+  test('a mask of 0 after an outage fells no towers around whole barracks', () => {
+    const script = gameFrom(600).junk(800, (s) =>
+      s.raze(...BUILDING_KEYS.filter((key) => /^dire.*\d$/.test(key))),
+    )
+    expect(script.game.detail.fallenBuildings).toEqual([])
+  })
+
+  test('an event is taken back also when the frame that denies it is late', () => {
+    const script = gameFrom(600)
+      .junk(605, (s) => s.raze('dire_mid_t1'))
+      .at(800)
+    expect(script.log()).toEqual([])
+  })
+
+  test('a side that comes zeroed keeps its kills', () => {
+    const script = gameFrom(600, (s) => (s.board.dire.kills = 7)).junk(
+      605,
+      ({ board: { dire } }) =>
+        Object.assign(dire, { kills: 0, players: dire.players.map(zeroed) }),
+    )
+    expect(script.game.header).toMatchObject({ clockSec: 605, killsDire: 7 })
+  })
+
   test('a running game is not taken up from masks of 0', () => {
     expect(() => gameFrom(600, noMasks).game).toThrow('believed none')
   })

@@ -45,6 +45,20 @@ test('an outage invents no time, killer or fight, and leaves a gap in the graph'
   expect(script.game.detail.graph.map(({ minute }) => minute)).toEqual([10, 14])
 })
 
+test('builds and graphs go on across a short outage', () => {
+  const script = gameFrom(590).at(670, (s) => {
+    s.hero(1).items = slotsOf(1)
+    s.hero(1).netWorth += 800
+    s.hero(1).abilities = [{ abilityId: 5003, level: 1 }]
+  })
+  expect(script.log()).toMatchObject([{ type: 'purchase', atSec: 670 }])
+  expect(script.player(1).skills).toEqual([{ abilityId: 5003, level: 10 }])
+  expect(script.game.detail.graph).toMatchObject([
+    { minute: 10, netWorthDiff: 100 },
+    { minute: 11, netWorthDiff: 700 },
+  ])
+})
+
 test('a graph point is the state at the whole minute', () => {
   const script = gameFrom(598).at(603, (s) => (s.hero(1).netWorth += 500))
   expect(script.game.detail.graph).toEqual([
