@@ -79,12 +79,9 @@ function changedEntries<Entry>(
 
 function changeOf({ state, notes, unsaved }: Match): MatchChange<Notes>[] {
   if (!unsaved) return []
-  // A cancelled match gives up its node, which may yet be given a new date.
   const { node, teamIds } = notes
   const nodeKey =
-    node && state.series.status !== 'cancelled'
-      ? nodeKeyOf(node.nodeId, teamIds)
-      : null
+    node && nodeKeyOf(node.nodeId, teamIds, state.series.status === 'cancelled')
   return [{ state, notes, nodeKey, ...unsaved }]
 }
 

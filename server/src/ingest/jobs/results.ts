@@ -1,11 +1,11 @@
 import sortBy from 'lodash/sortBy'
+import { POLLS } from '../../tracker/series/limits'
 import { awaitedGames } from '../../tracker/series/results'
 import { allMatches, trackResults } from '../../tracker/series/tracker'
 import { askEach, type Job, type JobOptions } from './job'
 
 const CALLS_A_POLL = 6
-/** A result usually comes within a minute. After that, each wait is a poll longer. */
-const EAGER_TRIES = 12
+/** Once a result is later than usual, each wait for it is a poll longer, up to this. */
 const LONGEST_WAIT_POLLS = 60
 /** For a game whose winner is known, and which lacks only its sides and kills. */
 const DETAIL_TRIES = 3
@@ -52,7 +52,7 @@ export function resultsJob({ source, pollMs, isCatchingUp }: JobOptions): Job {
         onStored() {
           for (const { gameId, needsWinner, tries } of due) {
             const waitPolls = needsWinner
-              ? Math.min(tries - EAGER_TRIES, LONGEST_WAIT_POLLS)
+              ? Math.min(tries - POLLS.result, LONGEST_WAIT_POLLS)
               : LONGEST_WAIT_POLLS
             const counts =
               needsWinner || answered.some(([game]) => game.gameId === gameId)

@@ -11,7 +11,9 @@ import { bestOfIn, isDecided, scoreOf, type Score } from './score'
 export interface Amendment extends Partial<Omit<Notes, 'games' | 'remade'>> {
   games?: Game[]
   detail?: GameDetail
-  /** Whether a start that this amendment brings has only just happened. */
+  /** Of a start that this amendment brings: whether the match was seen waiting shortly before. */
+  wasAwaited?: boolean
+  /** And whether the game or node has only just begun. */
   isFreshStart?: boolean
 }
 
@@ -60,10 +62,8 @@ function seriesOf(
   }
 }
 
-const isAtItsStart = ({ status, scoreA, scoreB, games }: Series): boolean =>
-  status === 'live' &&
-  scoreA + scoreB === 0 &&
-  games.every(({ number }) => number === 1)
+const isAtItsStart = ({ scoreA, scoreB, games }: Series): boolean =>
+  scoreA + scoreB === 0 && games.every(({ number }) => number === 1)
 
 /**
  * The one way to change a match. Rules only add evidence; numbers, score and status are worked
@@ -77,6 +77,7 @@ export function amend(
   const {
     games = gamesOf(match),
     detail = match.state.game,
+    wasAwaited = false,
     isFreshStart = false,
     ...facts
   } = amendment
@@ -99,7 +100,9 @@ export function amend(
 
   // `beganAt` is set once and stored, which is what keeps a match to one alert.
   const alerts =
-    isFreshStart && match.notes.beganAt === null && isAtItsStart(series)
+    match.notes.beganAt === null &&
+    series.status === 'live' &&
+    (wasAwaited || (isFreshStart && isAtItsStart(series)))
   return {
     ...match,
     notes,

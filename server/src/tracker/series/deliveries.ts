@@ -73,7 +73,6 @@ export function startGame(
   if (!tracked) return null
 
   const { header, detail } = tracked
-  const wasAwaited = notes.node !== null && moment.wasWatching
   const started = amend(
     match,
     {
@@ -93,7 +92,8 @@ export function startGame(
       lobbyBestOf,
       beganAt: notes.beganAt ?? moment.now,
       closedBy: null,
-      isFreshStart: wasAwaited || header.clockSec < OPENING_SEC,
+      wasAwaited: notes.node !== null && moment.wasWatching,
+      isFreshStart: header.clockSec < OPENING_SEC,
     },
     moment,
   )

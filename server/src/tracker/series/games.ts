@@ -1,7 +1,7 @@
 // The games of one match: their order, their numbers, and which of them were remade.
 import type { GameHeader } from '@lmt/core/model/series'
 import type { ScheduleNode } from '../../sources/source'
-import { OPENING_SEC } from './limits'
+import { OPENING_SEC, WINNABLE } from './limits'
 import type { GameNotes, Match, Wins } from './match'
 import { totalOf } from './score'
 
@@ -36,6 +36,10 @@ export const finished = (
   },
 })
 
+const looksWon = ({ clockSec, netWorthLead }: GameHeader): boolean =>
+  clockSec >= WINNABLE.clockSec ||
+  (clockSec >= OPENING_SEC && Math.abs(netWorthLead) >= WINNABLE.lead)
+
 /** Whether a lobby that shows `nextWins` is playing this game over again. */
 export function isReplayedBy(
   { header, result, lobbyWins }: Game,
@@ -46,9 +50,7 @@ export function isReplayedBy(
   if (after > before) return false
   // Many hosts leave the score at 0-0 all series, so only a kept score proves anything.
   const isScoreRepeated = before > 0 && after === before
-  return (
-    result === 'unscored' || header.clockSec < OPENING_SEC || isScoreRepeated
-  )
+  return result === 'unscored' || !looksWon(header) || isScoreRepeated
 }
 
 const placeIn = (node: ScheduleNode | null, game: Game): number =>

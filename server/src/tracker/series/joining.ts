@@ -11,7 +11,7 @@ import {
   type Notes,
   type Wins,
 } from './match'
-import { isDecided, totalOf } from './score'
+import { isDecided, isOneWinFromDecided, totalOf } from './score'
 
 export const teamsOf = ({ radiant, dire }: GameFrame): Notes['teamIds'] => [
   radiant.id,
@@ -62,9 +62,7 @@ function goesOnWith(
   if (notes.node && last.header.winner === null) return true
 
   const couldHaveEnded =
-    last.header.winner === null &&
-    (isDecided([scoreA + 1, scoreB], bestOf) ||
-      isDecided([scoreA, scoreB + 1], bestOf))
+    last.header.winner === null && isOneWinFromDecided([scoreA, scoreB], bestOf)
   const isScoreReset = totalOf(wins) < totalOf(last.lobbyWins)
   return (
     last.header.number < state.series.bestOf &&

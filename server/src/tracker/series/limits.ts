@@ -11,6 +11,8 @@ export const POLLS = {
   leftFeed: 2,
   /** A game delivered this lately is still being played. */
   freshDelivery: 12,
+  /** A result usually comes this soon after its game has left the feed. */
+  result: 12,
   absence: 120,
   /** A start that we could have missed for longer than this is not news. */
   witnessed: 180,
@@ -36,8 +38,11 @@ export const DATES = {
   history: 14 * DAY_MS,
 }
 
-/** In its first ten minutes a game is still worth an alert, and may be remade. */
+/** In its first ten minutes a game is still worth an alert, and nobody wins it. */
 export const OPENING_SEC = 600
+
+/** A game that stops with neither this clock nor this lead in gold was more likely abandoned than won. */
+export const WINNABLE = { clockSec: 1800, lead: 15_000 }
 
 /** Schedules in a row that must lack a match before it is cancelled. */
 export const DROPPED_AFTER_SCHEDULES = 2

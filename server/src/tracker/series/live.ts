@@ -3,7 +3,7 @@ import { PAUSED_AFTER_DELIVERIES } from '@lmt/core/game/clock'
 import type { GameFrame } from '../../sources/frames'
 import { continueGame, endPlay, startGame, type LiveMoment } from './deliveries'
 import { compareGameIds } from './games'
-import { isLeftover, matchFor, teamsOf } from './joining'
+import { isLeftover, lobbyWinsOf, matchFor, teamsOf } from './joining'
 import { DATES, OPENING_SEC, POLLS } from './limits'
 import {
   blankMatch,
@@ -16,6 +16,7 @@ import {
   type Moment,
 } from './match'
 import { applyEach, withMatch } from './lists'
+import { isOneWinFromDecided, totalOf } from './score'
 
 /** Counts a reply that had nothing of this match, and gives up on what has been silent too long. */
 function waitFor(
@@ -54,6 +55,19 @@ function isPlayingOn(match: Match): boolean {
   )
 }
 
+/** Whether a result that could end the match is due any moment. It will tell a rematch from a remake. */
+function awaitsVerdict(match: Match, frame: GameFrame): boolean {
+  const { absentPolls } = match.watch
+  const { scoreA, scoreB, bestOf } = match.state.series
+  return (
+    (gameInPlay(match)?.clockSec ?? 0) >= OPENING_SEC &&
+    absentPolls > 0 &&
+    absentPolls < POLLS.result &&
+    totalOf(lobbyWinsOf(frame)) === 0 &&
+    isOneWinFromDecided([scoreA, scoreB], bestOf)
+  )
+}
+
 function deliver(
   matches: Match[],
   frame: GameFrame,
@@ -71,7 +85,7 @@ function deliver(
     matchFor(frame, matches, moment) ??
     blankMatch(frame.leagueId, frame.id, moment.now)
   // The next lobby can open while the delayed feed is still playing the game before.
-  if (isPlayingOn(joined)) return matches
+  if (isPlayingOn(joined) || awaitsVerdict(joined, frame)) return matches
   const started = startGame(joined, frame, moment)
   if (!started) return matches
   const superseded = ofPair

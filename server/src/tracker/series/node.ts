@@ -111,9 +111,8 @@ export function followNode(
         ? games.map((game) => finished(game, time))
         : games,
       beganAt: notes.beganAt ?? (hasBegun(node) ? startedAt : null),
-      isFreshStart:
-        (notes.node !== null && moment.wasWatching) ||
-        now - startedAt < DATES.opening,
+      wasAwaited: notes.node !== null && moment.wasWatching,
+      isFreshStart: now - startedAt < DATES.opening,
     },
     moment,
   )

@@ -15,9 +15,18 @@ import {
 import { followNode, hasBegun, type ScheduleMoment } from './node'
 import { featuredIdIn } from './registry'
 
-/** With the teams in it, a node id that a new bracket uses again is a new key. */
-export const nodeKeyOf = (nodeId: string, teamIds: Notes['teamIds']): string =>
-  [nodeId, ...[...teamIds].sort()].join('/')
+/**
+ * With the teams in it, a node id that a new bracket uses again is a new key. A cancelled match
+ * has a key of its own, since its node may yet be given a new date.
+ */
+export const nodeKeyOf = (
+  nodeId: string,
+  teamIds: Notes['teamIds'],
+  isCancelled = false,
+): string =>
+  [nodeId, ...[...teamIds].sort(), ...(isCancelled ? ['cancelled'] : [])].join(
+    '/',
+  )
 
 /** Leaves out undated nodes, and the old bracket that comes with a reused league id. */
 function isCurrent(
@@ -115,7 +124,11 @@ export function trackNodes(
         hasGame(match, id) || !matches.some((other) => hasGame(other, id)),
     )
     const followed = followNode(match, { ...node, games }, moment)
-    if (!known && followed.state.series.status === 'cancelled') return matches
+    const isNoNews =
+      node.teamIds.includes(null) ||
+      storedKeys.has(nodeKeyOf(node.nodeId, node.teamIds, true))
+    if (!known && followed.state.series.status === 'cancelled' && isNoNews)
+      return matches
     return withMatch(
       owner === known ? matches : matches.filter((other) => other !== owner),
       followed,

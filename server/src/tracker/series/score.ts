@@ -9,6 +9,9 @@ export type Score = [number, number]
 export const isDecided = ([a, b]: Score, bestOf: BestOf): boolean =>
   Math.max(a, b) > bestOf / 2 || a + b >= bestOf
 
+export const isOneWinFromDecided = ([a, b]: Score, bestOf: BestOf): boolean =>
+  isDecided([a + 1, b], bestOf) || isDecided([a, b + 1], bestOf)
+
 export const totalOf = (wins: Wins | null): number =>
   sum(Object.values(wins ?? {}))
 

@@ -31,6 +31,14 @@ test.each<[string, () => League]>([
     () => scheduled().poll(frame(1, { clock: 1200 })),
   ],
   [
+    'an awaited series first shows in game 2',
+    () => scheduled().poll(frame(2, { wins: [1, 0] })),
+  ],
+  [
+    'the schedule starts an awaited series only with its first result',
+    () => scheduled().schedule([playedNode({ 1: A })]),
+  ],
+  [
     'an unscheduled series is seen before minute 10',
     () => new League().poll(frame(1, { clock: 599 })),
   ],
@@ -50,8 +58,8 @@ test.each<[string, () => League]>([
     () => new League().poll().poll(frame(1, { clock: 600 })),
   ],
   [
-    'a series first seen in game 2',
-    () => scheduled().poll(frame(2, { wins: [1, 0] })),
+    'an unscheduled series first seen in game 2',
+    () => new League().poll().poll(frame(2, { wins: [1, 0] })),
   ],
   [
     'a game found far along after an outage',

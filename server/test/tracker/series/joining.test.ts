@@ -27,11 +27,17 @@ test('case 5: games with different series ids, or none, are one match with one a
   expect(league.store.alerts).toEqual([league.match.id])
 })
 
-test.each([1, 3] as const)(
-  'case 7: a remake in a best of %i is still game 1',
-  (bestOf) => {
+test.each([
+  [1, 180],
+  [3, 180],
+  [1, 1500],
+  [3, 1500],
+] as const)(
+  'case 7: a best of %i that is remade at %i s is still in game 1',
+  (bestOf, clock) => {
     const league = new League()
-      .poll(frame(1, { bestOf, clock: 180 }))
+      .poll(frame(1, { bestOf }))
+      .poll(frame(1, { bestOf, clock }))
       .pollFor(15 * MINUTE)
       .poll(frame(2, { bestOf }))
     expect([league.summary, league.numbers]).toEqual([['live 0-0'], ['1:2']])
@@ -105,7 +111,7 @@ test("a scheduled match's last possible game is remade by any game that follows 
   const league = new League()
     .schedule([node({ bestOf: 1 })])
     .play(1)
-    .poll(frame(2))
+    .pollFor(MINUTE, frame(2))
   expect([league.numbers, league.store.alerts.length]).toEqual([['1:2'], 1])
 })
 
@@ -159,6 +165,26 @@ test('a rematch that starts before the last result is in leaves that result to i
     'finished 2-0',
     'live 0-0',
   ])
+})
+
+test.each([[[]], [[node({ bestOf: 1 })]]])(
+  'a new game waits a moment for the result that makes it a rematch (%#)',
+  (nodes) => {
+    const next = frame(2, { bestOf: 1 })
+    const league = new League()
+      .schedule(nodes)
+      .poll(frame(1, { bestOf: 1, clock: 1500 }))
+      .poll(next)
+      .poll(next)
+      .result(1, 'radiant')
+    expect(league.poll(next).summary).toEqual(['finished 1-0', 'live 0-0'])
+  },
+)
+
+test('a short game that one side led by far is not taken for a remake', () => {
+  const rout = frame(1, { clock: 1200 })
+  rout.scoreboard!.radiant.players[0]!.netWorth += 20_000
+  expect(new League().poll(rout).poll(frame(2)).numbers).toEqual(['1:1', '2:2'])
 })
 
 test('a match that closed in a very long break goes on, with no second alert', () => {

@@ -38,6 +38,15 @@ test('case 9: a match that never starts is cancelled, with or without its schedu
   ).toEqual(['cancelled 0-0'])
 })
 
+test('case 9: a match that is long overdue when first seen is cancelled, once', () => {
+  const nodes = [
+    node({ scheduledAt: START - DAY }),
+    node({ nodeId: '2', scheduledAt: START - DAY, teamIds: [null, null] }),
+  ]
+  const league = new League().schedule(nodes).outage(DAY).poll().schedule(nodes)
+  expect(league.summary).toEqual(['cancelled 0-0'])
+})
+
 test('a cancelled match that is played after all goes live and alerts', () => {
   const league = new League()
     .schedule([node()])
