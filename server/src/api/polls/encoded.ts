@@ -27,7 +27,8 @@ export const contentHash = (bytes: Uint8Array): string =>
   createHash('sha1').update(bytes).digest('base64url').slice(0, 8)
 
 interface Variant {
-  body: Uint8Array
+  /** A small one is a Latin-1 string, which Node joins to the headers for a single write. */
+  body: Buffer | string
   headers: string[]
 }
 
@@ -69,7 +70,7 @@ export class Encoded {
     }
     const coding = this.#codingFor(asked['accept-encoding'])
     const { headers, body } = this.#variant(coding)
-    response.writeHead(200, headers).end(body)
+    response.writeHead(200, headers).end(body, 'latin1')
   }
 
   #codingFor(accepted = ''): Coding {
@@ -84,7 +85,8 @@ export class Encoded {
 
   #compress(coding: Coding): Variant {
     // The copy lets go of zlib's 16 KB work buffer.
-    const body = new Uint8Array(COMPRESSORS[coding](this.body))
+    const bytes = Buffer.from(COMPRESSORS[coding](this.body))
+    const body = this.#isCompressible ? bytes : bytes.toString('latin1')
     const headers = [
       ...['Content-Type', this.type],
       ...['Content-Length', String(body.length)],
