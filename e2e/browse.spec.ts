@@ -228,10 +228,11 @@ test('the featured event has its table, its matches by day and a Follow button',
   ])
 
   await page.setViewportSize(TABLET)
-  const table = (await heading(page, 'Group A').boundingBox())!
-  await expect
-    .poll(async () => (await cards(page).first().boundingBox())?.x)
-    .toBeGreaterThan(table.x + 300)
+  await expect(async () => {
+    const table = await heading(page, 'Group A').boundingBox()
+    const match = await cards(page).first().boundingBox()
+    expect(match!.x).toBeGreaterThan(table!.x + 300)
+  }).toPass({ timeout: 30_000 })
 
   await cards(page, 'Follow event').click()
   await expect(cards(page, 'Following event')).toBeVisible()
