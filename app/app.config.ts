@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     ['expo-video', { supportsBackgroundPlayback: true }],
     ['expo-localization', { supportedLocales: ['en', 'pt'] }],
   ],
+  experiments: { reactCompiler: true },
   extra: { apiUrl },
 }
 

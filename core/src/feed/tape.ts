@@ -4,7 +4,7 @@ import { cursorOf, fold } from './fold'
 import type { Stretch } from './messages'
 
 /** Bounds the revisions folded to reach any moment. */
-const REEL_LENGTH = 32
+const REEL_LENGTH = 16
 
 interface Reel {
   start: MatchState

@@ -21,6 +21,7 @@ import { NoStats } from './NoStats'
 import { Overview } from './Overview'
 import { Panel } from './Panel'
 import { styles } from './styles'
+import { TabPage } from './TabPage'
 
 const STATS_SHARE = 0.42
 const STATS_WIDTH = { least: 390, most: 560 }
@@ -95,8 +96,8 @@ export function Body({
       )}
     </Header>
   )
-  const panel = (): ReactNode => {
-    if (tab === 'streams')
+  const panel = (page: MatchTab): ReactNode => {
+    if (page === 'streams')
       return (
         <CastList
           matchId={series.id}
@@ -113,7 +114,7 @@ export function Body({
     return (
       <Panel
         onShow={onShow}
-        tab={tab}
+        tab={page}
         width={width}
         height={height}
         onJump={view.seek}
@@ -168,7 +169,14 @@ export function Body({
               onLayout={onPanelLayout}
               style={styles.fill}
             >
-              {panel()}
+              {layout.tabs.map((page) => (
+                <TabPage
+                  key={page}
+                  isShown={page === tab}
+                >
+                  {panel(page)}
+                </TabPage>
+              ))}
             </View>
           </>
         )}
