@@ -4,6 +4,7 @@ import { abilityRows } from './abilities'
 import { glyphsModule } from './glyphs'
 import { writeHeroIcons } from './heroIcons'
 import { heroRows, talentRows } from './heroes'
+import { writeIconFont } from './iconFont'
 import { itemRows } from './items'
 import { mapsModule } from './maps'
 import {
@@ -44,6 +45,7 @@ await Promise.all([
   write(CORE_FOLDER, 'maps.ts', await mapsModule()),
   write(APP_FOLDER, 'glyphs.ts', glyphsModule(Object.values(items))),
   writeHeroIcons(),
+  writeIconFont(),
 ])
 
 const count = (rows: object): number => Object.keys(rows).length

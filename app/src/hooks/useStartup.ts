@@ -1,6 +1,6 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
+import { loadIcons } from '../components/ui/Icon'
 import { keepCacheSaved, restoreCache } from '../services/cache'
 import { loadSettings, type Settings } from '../services/settings'
 
@@ -10,7 +10,7 @@ void preventAutoHideAsync()
 export function useStartup(): { settings: Settings } | null {
   const [startup, setStartup] = useState<{ settings: Settings } | null>(null)
   useEffect(() => {
-    void MaterialIcons.loadFont().catch(() => {})
+    void loadIcons().catch(() => {})
     // An unreadable cache is only an empty one.
     void Promise.all([loadSettings(), restoreCache().catch(() => {})]).then(
       ([settings]) => {

@@ -1,8 +1,14 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons'
-import type { ComponentProps, ReactNode } from 'react'
+import createIconSet from '@expo/vector-icons/createIconSet'
+import type { ReactNode } from 'react'
+import { iconCodes, iconFont } from '../../../generated/icons'
 import { theme } from '../../../themes'
 
-export type IconName = ComponentProps<typeof MaterialIcons>['name']
+/** Add one in scripts/catalogue/iconNames.ts. */
+export type IconName = keyof typeof iconCodes
+
+const MaterialIcons = createIconSet(iconCodes, 'material', iconFont)
+
+export const loadIcons = (): Promise<void> => MaterialIcons.loadFont()
 
 interface Props {
   name: IconName
