@@ -138,7 +138,7 @@ export function Body({
           </View>
         )}
         {!isHeaderAside && header}
-        {onShow && player ? (
+        {onShow && player && (
           <PlayerDetail
             player={player}
             players={detail.players}
@@ -147,39 +147,38 @@ export function Body({
             width={width}
             onOpen={onOpenPlayer}
           />
-        ) : (
-          <>
-            {onShow && layout.pinsScoreboard && (
-              <Panel
-                isPinned
-                tab='scoreboard'
-                onShow={onShow}
-                width={width}
-                height={height}
-                onJump={view.seek}
-              />
-            )}
-            <Tabs
-              tabs={layout.tabs}
-              chosen={tab}
-              onChoose={setTab}
-            />
-            <View
-              role='tabpanel'
-              onLayout={onPanelLayout}
-              style={styles.fill}
-            >
-              {layout.tabs.map((page) => (
-                <TabPage
-                  key={page}
-                  isShown={page === tab}
-                >
-                  {panel(page)}
-                </TabPage>
-              ))}
-            </View>
-          </>
         )}
+        <TabPage isShown={!player}>
+          {onShow && layout.pinsScoreboard && (
+            <Panel
+              isPinned
+              tab='scoreboard'
+              onShow={onShow}
+              width={width}
+              height={height}
+              onJump={view.seek}
+            />
+          )}
+          <Tabs
+            tabs={layout.tabs}
+            chosen={tab}
+            onChoose={setTab}
+          />
+          <View
+            role='tabpanel'
+            onLayout={onPanelLayout}
+            style={styles.fill}
+          >
+            {layout.tabs.map((page) => (
+              <TabPage
+                key={page}
+                isShown={page === tab}
+              >
+                {panel(page)}
+              </TabPage>
+            ))}
+          </View>
+        </TabPage>
       </View>
     </View>
   )

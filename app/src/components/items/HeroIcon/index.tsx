@@ -1,9 +1,12 @@
 import { NO_HERO } from '@lmt/core/model/game'
 import { memo, type ReactNode } from 'react'
-import { Image, View } from 'react-native'
+import { View } from 'react-native'
 import { heroIcons } from '../../../generated/heroIcons'
+import { Picture } from '../Picture'
 import { UnknownIcon } from '../UnknownIcon'
 import { styles } from './styles'
+
+const DIMMED = 0.3
 
 interface Props {
   heroId: number
@@ -16,9 +19,9 @@ export const HeroIcon = memo(function HeroIcon({
   size,
   dimmed = false,
 }: Props): ReactNode {
-  const box = { width: size, height: size }
   const source = heroIcons[heroId]
-  if (heroId === NO_HERO) return <View style={[styles.empty, box]} />
+  if (heroId === NO_HERO)
+    return <View style={[styles.empty, { width: size, height: size }]} />
   if (!source)
     return (
       <UnknownIcon
@@ -27,12 +30,10 @@ export const HeroIcon = memo(function HeroIcon({
       />
     )
   return (
-    <Image
+    <Picture
       source={source}
-      defaultSource={source}
-      alt=''
-      fadeDuration={0}
-      style={[box, dimmed && styles.dimmed]}
+      size={size}
+      opacity={dimmed ? DIMMED : 1}
     />
   )
 })

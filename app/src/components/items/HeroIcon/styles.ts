@@ -3,5 +3,4 @@ import { theme } from '../../../themes'
 
 export const styles = StyleSheet.create({
   empty: { borderRadius: 6, backgroundColor: theme.raised },
-  dimmed: { opacity: 0.3 },
 })

@@ -23,19 +23,19 @@ export function Labels({ plot, gaps, teams }: Props): ReactNode {
   const { limit, x, y } = plot
   const thousands =
     limit % 1000 === 0 ? `${limit / 1000}k` : format.compact(limit)
-  const levels = teams
-    ? { [`+${thousands}`]: limit, '0': 0, [`−${thousands}`]: -limit }
-    : { [thousands]: limit, '0': 0 }
+  const levels = teams ? [1, 0, -1] : [1, 0]
+  const signOf = (level: number): string =>
+    !teams ? '' : level > 0 ? '+' : '−'
   return (
     <>
-      {Object.entries(levels).map(([text, value]) => (
+      {levels.map((level) => (
         <Text
-          key={Math.sign(value)}
+          key={level}
           dense
           variant='caption'
-          style={[styles.label, { top: y(value) - HALF_LINE }]}
+          style={[styles.label, { top: y(level * limit) - HALF_LINE }]}
         >
-          {text}
+          {level === 0 ? '0' : signOf(level) + thousands}
         </Text>
       ))}
       {minuteTicks(plot.spanSec).map((minute) => (

@@ -17,7 +17,7 @@ import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
 import { describe } from './describe'
-import { styles } from './styles'
+import { ROW_GAP, styles } from './styles'
 import { Victims } from './Victims'
 
 const ICON = 26
@@ -26,6 +26,8 @@ interface Props {
   entry: LogEntry
   teams: TeamNames
   radiantHeroIds: number[]
+  /** With the gap below it. */
+  height: number
   onPress(entry: LogEntry): void
 }
 
@@ -111,6 +113,7 @@ export const LogRow = memo(function LogRow({
   entry,
   teams,
   radiantHeroIds,
+  height,
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation()
@@ -135,7 +138,10 @@ export const LogRow = memo(function LogRow({
       style={[
         styles.row,
         victims && styles.fight,
-        { borderLeftColor: entry.side ? theme[entry.side] : theme.line },
+        {
+          height: height - ROW_GAP,
+          borderLeftColor: entry.side ? theme[entry.side] : theme.line,
+        },
       ]}
     >
       <Text

@@ -2,7 +2,7 @@ import { gameLog, type LogEntry } from '@lmt/core/game/log'
 import type { GameDetail } from '@lmt/core/model/game'
 import { memo, useCallback, useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, View } from 'react-native'
+import { FlatList, useWindowDimensions, View } from 'react-native'
 import type { Spot } from '../../../functions/replay'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { Chip } from '../../ui/Chip'
@@ -12,6 +12,8 @@ import { LogRow } from './LogRow'
 import { styles } from './styles'
 
 const AT_TOP_WITHIN = 8
+/** Rows of one height need no measuring, and cannot move when a fight updates. */
+const ROW_HEIGHT = 50
 /** A jump lands this long before a fight's first death, in time to see it start. */
 const FIGHT_LEAD_IN_SEC = 10
 
@@ -27,6 +29,7 @@ export const Log = memo(function Log({
   onJump,
 }: Props): ReactNode {
   const { t } = useTranslation()
+  const rowHeight = ROW_HEIGHT * Math.max(useWindowDimensions().fontScale, 1)
   const list = useRef<FlatList<LogEntry>>(null)
   const [filter, setFilter] = useState<Filter>('all')
   // While the fan is scrolled down, newer rows wait behind a button so that nothing moves.
@@ -74,6 +77,7 @@ export const Log = memo(function Log({
             entry={item}
             teams={teams}
             radiantHeroIds={radiantHeroIds}
+            height={rowHeight}
             onPress={jump}
           />
         )}
@@ -83,6 +87,11 @@ export const Log = memo(function Log({
             isAtTop ? null : (held ?? new Set(entries.map(({ id }) => id))),
           )
         }}
+        getItemLayout={(_, index) => ({
+          index,
+          length: rowHeight,
+          offset: index * rowHeight,
+        })}
         scrollEventThrottle={50}
         windowSize={3}
         ListEmptyComponent={

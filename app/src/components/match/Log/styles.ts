@@ -1,17 +1,19 @@
 import { StyleSheet } from 'react-native'
 import { EDGE, GAP, theme } from '../../../themes'
 
+export const ROW_GAP = 2
+
 export const styles = StyleSheet.create({
   log: { flex: 1 },
   filters: { flexGrow: 0, flexShrink: 0 },
   filterRow: { gap: 6 },
-  list: { flexGrow: 1, gap: 2 },
+  list: { flexGrow: 1 },
   row: {
-    minHeight: 44,
+    marginBottom: ROW_GAP,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-    paddingVertical: 4,
+
     paddingHorizontal: GAP,
     borderRadius: GAP,
     borderLeftWidth: EDGE,

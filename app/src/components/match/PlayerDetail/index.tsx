@@ -1,6 +1,6 @@
 import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
-import type { ReactNode } from 'react'
+import { useDeferredValue, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { chartPoint } from '../../../functions/chart'
@@ -39,6 +39,8 @@ export function PlayerDetail({
   onOpen,
 }: Props): ReactNode {
   const { t } = useTranslation()
+  // What starts below the fold is drawn just after the panel has opened.
+  const hasOpened = useDeferredValue(true, false)
   const { clockSec } = game
   const minuteNow = Math.ceil(clockSec / 60)
   const points = [
@@ -91,24 +93,28 @@ export function PlayerDetail({
           items={player.items}
           purchases={player.purchases}
         />
-        <Chart
-          title={title}
-          summary={`${title} ${player.netWorth}`}
-          points={points.map(({ minute, netWorth }) =>
-            chartPoint(minute, netWorth, clockSec),
-          )}
-          width={width}
-          height={CHART_HEIGHT}
-        />
-        <Skills
-          heroId={player.heroId}
-          skills={player.skills}
-        />
-        <KdaTimeline
-          marks={player.kdaMarks}
-          clockSec={clockSec}
-          width={width}
-        />
+        {hasOpened && (
+          <>
+            <Chart
+              title={title}
+              summary={`${title} ${player.netWorth}`}
+              points={points.map(({ minute, netWorth }) =>
+                chartPoint(minute, netWorth, clockSec),
+              )}
+              width={width}
+              height={CHART_HEIGHT}
+            />
+            <Skills
+              heroId={player.heroId}
+              skills={player.skills}
+            />
+            <KdaTimeline
+              marks={player.kdaMarks}
+              clockSec={clockSec}
+              width={width}
+            />
+          </>
+        )}
       </ScrollView>
     </View>
   )

@@ -23,8 +23,10 @@ interface Props {
   /** Of the highest value in the sorted column. */
   barShare: number
   canBuyBack: boolean
-  /** Null for a finished game, whose timers mean nothing. */
-  timers: { since: number | null } | null
+  /** False for a finished game, whose timers mean nothing. */
+  isLive: boolean
+  /** For the respawn countdown. */
+  since: number | null
   itemSize: number
   isOneLine: boolean
   onOpen(playerKey: string): void
@@ -55,14 +57,15 @@ export function Row({
   sorted,
   barShare,
   canBuyBack,
-  timers,
+  isLive,
+  since,
   itemSize,
   isOneLine,
   onOpen,
 }: Props): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const isDead = timers !== null && player.respawnSec > 0
+  const isDead = isLive && player.respawnSec > 0
   return (
     <Touchable
       testID='player-row'
@@ -86,11 +89,11 @@ export function Row({
         {isDead && (
           <Countdown
             seconds={player.respawnSec}
-            since={timers.since}
+            since={since}
             style={styles.respawn}
           />
         )}
-        {timers && player.ultimate === 'ready' && (
+        {isLive && player.ultimate === 'ready' && (
           <View style={styles.ultimate} />
         )}
       </View>

@@ -3,7 +3,7 @@ import { TEAM_SIZE } from '@lmt/core/game/draft'
 import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
-import { memo, type ReactNode } from 'react'
+import { memo, useDeferredValue, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { playerKey, sortPlayers } from '../../../functions/scoreboardSort'
@@ -46,6 +46,8 @@ export const Scoreboard = memo(function Scoreboard({
     ROW_HEIGHT.least * useDenseScale(),
     ROW_HEIGHT.most,
   )
+  // Rows slide to their ranks at once. Their order in the tree, which only screen readers follow, can wait.
+  const readingSort = useDeferredValue(sort)
   if (players.length === 0)
     return (
       <Notice
@@ -54,10 +56,11 @@ export const Scoreboard = memo(function Scoreboard({
       />
     )
 
+  const ranked = sortPlayers(players, sort)
   const barStat = sort.column === 'team' ? 'netWorth' : sort.column
   const highest = Math.max(1, ...players.map((player) => player[barStat]))
   const isOneLine = width >= ONE_LINE_FROM
-  const timers = game.status === 'live' ? { since: runningSince(game) } : null
+  const isLive = game.status === 'live'
   return (
     <View style={[styles.board, height === undefined && styles.pinned]}>
       <Columns
@@ -66,20 +69,19 @@ export const Scoreboard = memo(function Scoreboard({
       />
       <ScrollView>
         <View style={{ height: players.length * rowHeight }}>
-          {sortPlayers(players, sort).map((player, rank) => (
+          {sortPlayers(players, readingSort).map((player) => (
             <Place
               key={playerKey(player)}
-              rank={rank}
+              rank={ranked.indexOf(player)}
               height={rowHeight}
             >
               <Row
                 player={player}
                 sorted={sort.column}
                 barShare={Math.max(player[barStat], 0) / highest}
-                canBuyBack={
-                  timers !== null && hasBuyback(player, game.clockSec)
-                }
-                timers={timers}
+                canBuyBack={isLive && hasBuyback(player, game.clockSec)}
+                isLive={isLive}
+                since={player.respawnSec > 0 ? runningSince(game) : null}
 
                 itemSize={clamp(Math.floor(width / 19), 16, 22)}
                 isOneLine={isOneLine}
@@ -88,7 +90,7 @@ export const Scoreboard = memo(function Scoreboard({
             </Place>
           ))}
         </View>
-        {timers && <Key />}
+        {isLive && <Key />}
       </ScrollView>
     </View>
   )

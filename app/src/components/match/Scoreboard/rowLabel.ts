@@ -8,10 +8,14 @@ import { STATS } from '../../../functions/scoreboardSort'
 const SPOKEN = [...STATS, 'gold'] as const
 
 // Looked up once a language: ten rows would otherwise ask for a hundred strings a poll.
-const statNames = memoize((t: TFunction) =>
-  SPOKEN.map((stat) => t(`match.stat.${stat}`)),
-)
-statNames.cache = new WeakMap()
+const wordsIn = memoize((t: TFunction) => ({
+  stats: SPOKEN.map((stat) => t(`match.stat.${stat}`)),
+  radiant: t('common.side.radiant'),
+  dire: t('common.side.dire'),
+  hasBuyback: t('match.scoreboard.hasBuyback'),
+  ultimateReady: t('match.scoreboard.ultimateReady'),
+}))
+wordsIn.cache = new WeakMap()
 
 /** A row as a screen reader says it. */
 export function rowLabel(
@@ -19,16 +23,16 @@ export function rowLabel(
   player: Player,
   canBuyBack: boolean,
 ): string {
-  const names = statNames(t)
+  const words = wordsIn(t)
   return [
     playerName(t, player),
     heroName(t, player.heroId),
-    t(`common.side.${player.side}`),
-    ...SPOKEN.map((stat, index) => `${names[index]} ${player[stat]}`),
+    words[player.side],
+    ...SPOKEN.map((stat, index) => `${words.stats[index]} ${player[stat]}`),
     player.respawnSec > 0 &&
       t('match.scoreboard.respawn', { seconds: player.respawnSec }),
-    canBuyBack && t('match.scoreboard.hasBuyback'),
-    player.ultimate === 'ready' && t('match.scoreboard.ultimateReady'),
+    canBuyBack && words.hasBuyback,
+    player.ultimate === 'ready' && words.ultimateReady,
     player.items.includes(AEGIS_ID) && t('match.scoreboard.hasAegis'),
   ]
     .filter(Boolean)
