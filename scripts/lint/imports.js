@@ -2,14 +2,15 @@
 
 const FEATURES = ['alerts', 'browse', 'streams']
 
-/** The folders of server/src that each one may import. Only backend.ts sees them all. */
+/** The folders of server/src that each one may import, all of them listed before it. Only backend.ts sees them all. */
 const SERVER_LAYERS = {
+  runtime: [],
   sources: ['runtime'],
   tracker: ['sources'],
   ingest: ['runtime', 'sources', 'tracker'],
   store: ['runtime', 'sources', 'tracker', 'ingest'],
-  runtime: ['store'],
-  api: ['runtime', 'store'],
+  foundation: ['runtime', 'store'],
+  api: ['runtime', 'store', 'foundation'],
   ...Object.fromEntries(
     FEATURES.map((name) => [
       name,
@@ -65,8 +66,8 @@ function restrictLayer([layer, allowed]) {
     [
       otherWorkspaces('app'),
       {
-        regex: `^(\\.\\./)+((${barred.join('|')})/|(backend|main)$)`,
-        message: `${layer}/ may import only ${allowed.join(', ')}.`,
+        regex: `^(\\.\\./)+(${barred.join('|')})(/|$)`,
+        message: `${layer}/ may import only from ${[layer, ...allowed].join(', ')}.`,
       },
       ...(layer === 'tracker' ? [NO_NODE] : []),
     ],

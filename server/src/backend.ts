@@ -5,13 +5,13 @@ import type { Logger } from 'pino'
 import { createAlerts } from './alerts'
 import { createApp } from './api/app'
 import { createBrowse } from './browse'
+import { createHousekeeping } from './foundation/housekeeping'
+import { openFoundation, type Foundation } from './foundation/open'
+import { runFeatures } from './foundation/runFeatures'
 import { createIngest } from './ingest'
 import { packagePath } from './paths'
 import type { Context, Feature } from './runtime/context'
-import { createHousekeeping } from './runtime/housekeeping'
-import { runJobs } from './runtime/jobs'
 import { createLog } from './runtime/log'
-import { openContext, type Foundation } from './runtime/openContext'
 import type { Settings } from './runtime/settings'
 import { StartError } from './runtime/startError'
 import { createDemoSource } from './sources/demo'
@@ -89,7 +89,7 @@ export async function startBackend({
   log = createLog(settings),
 }: BackendOptions): Promise<Backend> {
   const isDemo = source !== undefined || !settings.STEAM_API_KEY
-  const foundation = await openContext({ settings, isDemo, inMemory, log })
+  const foundation = await openFoundation({ settings, isDemo, inMemory, log })
   const { context, database, store } = foundation
   try {
     const features = createFeatures(foundation, source)
@@ -98,7 +98,7 @@ export async function startBackend({
     const url = await listen(app, settings)
 
     const running = new AbortController()
-    const jobs = runJobs(foundation, features, running.signal)
+    const jobs = runFeatures(foundation, features, running.signal)
     const stop = once(async () => {
       running.abort()
       await Promise.all([jobs, closeApp(app)])

@@ -9,7 +9,7 @@ import {
 } from 'fastify-type-provider-zod'
 import manifest from '../../../package.json' with { type: 'json' }
 import type { Feature } from '../runtime/context'
-import type { Foundation } from '../runtime/openContext'
+import type { Foundation } from '../foundation/open'
 import { errorSender } from './errors'
 import { createHttpServer } from './httpServer'
 import { measure } from './metrics'

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify'
 import { collectDefaultMetrics, Gauge, Histogram } from 'prom-client'
-import type { Foundation } from '../runtime/openContext'
+import type { Foundation } from '../foundation/open'
 
 export function measure(
   app: FastifyInstance,

@@ -9,7 +9,7 @@ import {
 } from '../tracker/series/match'
 import { nodeKeyOf } from '../tracker/series/schedule'
 import { allMatches, type Tracker } from '../tracker/series/tracker'
-import type { Changes, IngestStore, MatchChange } from './store'
+import type { Changes, IngestStore, MatchChange } from './storage'
 
 const byId = <Entry extends { id: string }>(
   entries: Entry[],

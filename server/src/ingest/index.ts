@@ -6,7 +6,7 @@ import { playBacklog } from './backlog'
 import { createJobs } from './jobs'
 import { Ledger, type LedgerOptions } from './ledger'
 import { runJobs } from './loops'
-import type { IngestStore } from './store'
+import type { IngestStore } from './storage'
 
 export type { Notes }
 

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex'
 import type { Notes } from '../tracker/series/match'
 import type { Tick, Tracker } from '../tracker/series/tracker'
 import { asSaved, changesBetween, emptyTracker, resumed } from './changes'
-import type { IngestStore } from './store'
+import type { IngestStore } from './storage'
 
 export type Step = (tracker: Tracker, tick: Tick) => Tracker
 

@@ -1,4 +1,4 @@
-import type { IngestStore } from '../ingest/store'
+import type { IngestStore } from '../ingest/storage'
 import { readLeagues, readTeams } from './directory'
 import { currentMatches } from './readMatches'
 import type { Store } from './store'

@@ -6,7 +6,7 @@ import {
 } from '@lmt/core/feed/format'
 import { encodeMessage } from '@lmt/core/feed/messages'
 import type { MatchState } from '@lmt/core/model/match'
-import type { MatchChange } from '../ingest/store'
+import type { MatchChange } from '../ingest/storage'
 import { currentGame } from './games'
 import type { Tables } from './tables'
 

@@ -1,5 +1,5 @@
 import { EMPTY_MATCH } from '@lmt/core/feed/fold'
-import type { Changes } from '../ingest/store'
+import type { Changes } from '../ingest/storage'
 import type { Db } from './database'
 import { writeLeagues, writeTeams } from './directory'
 import type { HeldMatch } from './heldMatch'

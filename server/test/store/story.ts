@@ -2,7 +2,7 @@ import { EMPTY_MATCH, revise, type Revision } from '@lmt/core/feed/fold'
 import { gameShape, seriesShape } from '@lmt/core/feed/format'
 import type { GameDetail } from '@lmt/core/model/game'
 import type { GameHeader, Series, Side } from '@lmt/core/model/series'
-import type { MatchChange } from '../../src/ingest/store'
+import type { MatchChange } from '../../src/ingest/storage'
 
 const POLL_MS = 5000
 const team = (id: string, name: string) => ({

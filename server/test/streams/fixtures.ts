@@ -1,6 +1,6 @@
 import { seriesShape } from '@lmt/core/feed/format'
 import type { Series } from '@lmt/core/model/series'
-import type { LiveStream } from '../../src/sources/streams'
+import type { LiveStream } from '../../src/sources/streamSource'
 
 type Named = { name: string; tag?: string }
 

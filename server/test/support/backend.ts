@@ -1,7 +1,7 @@
 import { startBackend, type BackendOptions } from '../../src/backend'
-import type { Changes } from '../../src/ingest/store'
+import type { Changes } from '../../src/ingest/storage'
 import { createLog } from '../../src/runtime/log'
-import { openContext } from '../../src/runtime/openContext'
+import { openFoundation } from '../../src/foundation/open'
 import { parseSettings, type Environment } from '../../src/runtime/settings'
 import { ingestStoreOf } from '../../src/store/ingestStore'
 import { clientOf } from './client'
@@ -35,7 +35,7 @@ export async function openTestContext<Notes = unknown>({
   isDemo = false,
 } = {}) {
   const settings = testSettings(env)
-  const foundation = await openContext({
+  const foundation = await openFoundation({
     settings,
     isDemo,
     inMemory: !env.DATA_DIR && !env.DATABASE_URL,

@@ -1,7 +1,7 @@
 import { EMPTY_MATCH, fold } from '@lmt/core/feed/fold'
 import type { MatchState } from '@lmt/core/model/match'
 import type { Notes } from '../../src/ingest'
-import type { Changes, IngestStore } from '../../src/ingest/store'
+import type { Changes, IngestStore } from '../../src/ingest/storage'
 import type { LeagueInfo, TeamInfo } from '../../src/sources/source'
 
 interface Row {

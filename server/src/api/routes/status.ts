@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import { sourceHealthSchema } from '../../runtime/health'
-import type { Foundation } from '../../runtime/openContext'
+import type { Foundation } from '../../foundation/open'
 import { UNCACHED } from '../cacheControl'
 
 const healthSchema = z.object({

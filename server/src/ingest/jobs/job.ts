@@ -1,7 +1,7 @@
 import type { MatchSource } from '../../sources/source'
 import type { Tracker } from '../../tracker/series/tracker'
 import type { Step } from '../ledger'
-import type { IngestStore } from '../store'
+import type { IngestStore } from '../storage'
 
 export interface JobOptions {
   source: MatchSource

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk'
 import type { Settings } from '../../runtime/settings'
-import type { StreamSource } from '../streams'
+import type { StreamSource } from '../streamSource'
 import { createHelix } from './helix'
 import { DOTA_CATEGORY_ID, readPage, type TwitchStream } from './page'
 

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { LiveStream } from '../streams'
+import type { LiveStream } from '../streamSource'
 import { readReply, type Reply } from './request'
 
 export const DOTA_CATEGORY_ID = '29595'

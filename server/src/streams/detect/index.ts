@@ -3,7 +3,7 @@ import { LONGEST_CAST_DELAY_MS, type Cast } from '@lmt/core/model/cast'
 import type { Series } from '@lmt/core/model/series'
 import type { Context, OnAir } from '../../runtime/context'
 import { repeat } from '../../runtime/repeat'
-import type { LiveStream, StreamSource } from '../../sources/streams'
+import type { LiveStream, StreamSource } from '../../sources/streamSource'
 import { listCasts, listedChannels } from './listing'
 
 export interface Detection {

@@ -3,7 +3,7 @@ import type { Series } from '@lmt/core/model/series'
 import partition from 'lodash/partition'
 import sortBy from 'lodash/sortBy'
 import uniqBy from 'lodash/uniqBy'
-import type { LiveStream } from '../../sources/streams'
+import type { LiveStream } from '../../sources/streamSource'
 import { matchTitles, type Found } from './titleRule'
 
 /** A championship's name is in hundreds of titles, and every listed cast rides on each poll. */

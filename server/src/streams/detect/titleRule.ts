@@ -1,6 +1,6 @@
 import type { Cast } from '@lmt/core/model/cast'
 import type { Series } from '@lmt/core/model/series'
-import type { LiveStream } from '../../sources/streams'
+import type { LiveStream } from '../../sources/streamSource'
 import { phraseFinder, type Mention } from './phrases'
 import { leagueSpellings, RERUN_SPELLINGS, teamSpellings } from './spellings'
 import { nameWords, titleWords } from './words'

@@ -1,6 +1,6 @@
 import { once } from 'node:events'
 import { expect, it, onTestFinished } from 'vitest'
-import { runJobs } from '../../src/runtime/jobs'
+import { runFeatures } from '../../src/foundation/runFeatures'
 import { openTestContext } from '../support/backend'
 import { until } from '../support/until'
 
@@ -15,7 +15,7 @@ it('restarts a job that fails, and leaves the others running', async () => {
       await once(signal, 'abort')
     }
   const stop = new AbortController()
-  const running = runJobs(
+  const running = runFeatures(
     foundation,
     [{ lead: job('steady', 0) }, { lead: job('shaky', 1) }],
     stop.signal,

@@ -1,6 +1,6 @@
-import type { Feature } from './context'
-import type { Foundation } from './openContext'
-import { repeat } from './repeat'
+import type { Feature } from '../runtime/context'
+import type { Foundation } from './open'
+import { repeat } from '../runtime/repeat'
 
 /** A minute at the usual pace. Faster polls leave dead rows faster. */
 const PERIOD_POLLS = 12

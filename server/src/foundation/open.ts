@@ -4,9 +4,9 @@ import { seriesOnAir, viewOf } from '../store/board'
 import type { Database } from '../store/database'
 import { openDatabase } from '../store/open'
 import { Store } from '../store/store'
-import type { Context, OnAir } from './context'
-import { HealthRecord } from './health'
-import type { Settings } from './settings'
+import type { Context, OnAir } from '../runtime/context'
+import { HealthRecord } from '../runtime/health'
+import type { Settings } from '../runtime/settings'
 
 interface Options {
   settings: Settings
@@ -31,7 +31,7 @@ const onAirOf = (store: Store): OnAir => ({
   saveCasts: (casts) => store.saveCasts(casts),
 })
 
-export async function openContext({
+export async function openFoundation({
   settings,
   isDemo,
   inMemory,

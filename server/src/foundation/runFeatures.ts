@@ -1,8 +1,8 @@
 import { setMaxListeners } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { Logger } from 'pino'
-import type { Feature } from './context'
-import type { Foundation } from './openContext'
+import type { Feature } from '../runtime/context'
+import type { Foundation } from './open'
 
 const RESTART_MS = 1000
 
@@ -23,7 +23,7 @@ async function supervise(
 }
 
 /** Runs the features' jobs, the leader's whenever this backend leads, until `stop` aborts. */
-export async function runJobs(
+export async function runFeatures(
   { database, store, health, context: { log } }: Foundation,
   features: Feature[],
   stop: AbortSignal,
