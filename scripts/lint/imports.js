@@ -25,7 +25,7 @@ const otherWorkspaces = (...names) => ({
 })
 
 const NO_NODE = {
-  regex: '^node:(?!crypto$)',
+  regex: '^node:',
   message: 'This code does no I/O.',
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { TARGET_TYPES, TIME_FORMATS } from '../model/follow'
+import { idSchema } from './id'
 
 export const installHeadersSchema = z.object({
   'x-install-id': z.guid('must be a UUID'),
@@ -7,7 +8,7 @@ export const installHeadersSchema = z.object({
 
 export const targetSchema = z.object({
   targetType: z.enum(TARGET_TYPES),
-  targetId: z.string().regex(/^[\w-]{1,64}$/, 'must be a team or league id'),
+  targetId: idSchema('a team or league id'),
 })
 
 export const followBodySchema = targetSchema.extend({ notify: z.boolean() })

@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '../time'
+
 export const CAST_MATCHES = ['teams', 'league'] as const
 export const CAST_MEDIA = ['none', 'videoOnly', 'videoAndAudio'] as const
 
 /** How far stats can be held behind, and so how long casts stay listed after a match. */
-export const LONGEST_CAST_DELAY_MS = 15 * 60_000
+export const LONGEST_CAST_DELAY_MS = 15 * MINUTE_MS
 
 /** A live stream that covers a match. */
 export interface Cast {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@lmt/core/time'
 import { UNCACHED } from '../api/cacheControl'
 import type { Context, Feature } from '../runtime/context'
 import { repeat } from '../runtime/repeat'
@@ -8,7 +9,7 @@ import { demoRelay, demoRelayRoutes } from './relays/demo'
 import { webhookRelay } from './relays/webhook'
 import { withAlertTables } from './tables'
 
-const PRUNE_PERIOD_MS = 10 * 60_000
+const PRUNE_PERIOD_MS = 10 * MINUTE_MS
 
 export function createAlerts(context: Context): Feature {
   const { settings, isDemo, log } = context

@@ -1,8 +1,8 @@
+import { DAY_MS } from '@lmt/core/time'
 import { sql, type RawBuilder } from 'kysely'
 import { ALERT_LIFETIME_MS } from './outbox/push'
 import type { AlertsDb } from './tables'
 
-const DAY_MS = 86_400_000
 /** The embedded database runs on the event loop, where polls are waiting. */
 const CHUNK_SIZE = 1000
 

@@ -23,7 +23,7 @@ type AlertTables = {
     /** The install id from which followers are still to be told. Null once all are. */
     next_install_id: Generated<string | null>
   }
-  /** The pushes that may have left. The key is the spec's dedupe key. */
+  /** The pushes that may have left. The key is what keeps each to one sending. */
   alert_deliveries: { match_id: string; install_id: string }
   demo_pushes: {
     install_id: string

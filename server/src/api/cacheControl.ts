@@ -10,3 +10,6 @@ export const SETTLED = 'max-age=3600'
 export const IMMUTABLE = 'public, max-age=31536000, immutable'
 export const REVALIDATED = 'no-cache'
 export const UNCACHED = 'no-store'
+
+export const publicFor = (seconds: number): string =>
+  `public, max-age=${seconds}`

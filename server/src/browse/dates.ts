@@ -1,7 +1,7 @@
+import { DAY_MS } from '@lmt/core/time'
 import clamp from 'lodash/clamp'
 import { z } from 'zod'
 
-const DAY_MS = 86_400_000
 /** The embedded database cannot take a year of five digits, or year 0. */
 const LAST_MS = Date.parse('9999-12-31')
 const HINT =

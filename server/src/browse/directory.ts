@@ -1,3 +1,4 @@
+import { idSchema } from '@lmt/core/api/id'
 import createError from 'http-errors'
 import { z } from 'zod'
 import type { LeagueInfo, TeamInfo } from '../sources/source'
@@ -5,7 +6,7 @@ import type { Db } from '../store/database'
 import { leagueOfRow, teamOfRow } from '../store/directory'
 
 export const idParamsSchema = z.object({
-  id: z.string().regex(/^[\w-]{1,64}$/, 'must be an id, such as 2163'),
+  id: idSchema('an id, such as 2163'),
 })
 
 export async function requireTeam(db: Db, id: string): Promise<TeamInfo> {

@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events'
-import { setTimeout as sleep } from 'node:timers/promises'
 import type { Logger } from 'pino'
 import type { Feature } from '../runtime/context'
+import { pause } from '../runtime/pause'
 import type { Foundation } from './open'
 
 const RESTART_MS = 1000
@@ -17,7 +17,7 @@ async function supervise(
       return await job()
     } catch (err) {
       if (!signal.aborted) log.error({ err }, 'A job failed, and will restart')
-      await sleep(RESTART_MS, undefined, { signal }).catch(() => {})
+      await pause(RESTART_MS, signal)
     }
   }
 }

@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises'
 import type { Context } from '../runtime/context'
+import { pause } from '../runtime/pause'
 import { repeat } from '../runtime/repeat'
 import type { Job } from './jobs/job'
 import type { Ledger } from './ledger'
@@ -52,7 +52,7 @@ export async function runJobs(
   signal: AbortSignal,
 ): Promise<void> {
   const pollMs = context.settings.SOURCE_POLL_MS
-  const onePoll = sleep(pollMs, undefined, { signal }).catch(() => {})
+  const onePoll = pause(pollMs, signal)
   const firstRuns = new Map<string, Promise<void>>()
 
   async function loop(job: Job, onRun: () => void): Promise<void> {

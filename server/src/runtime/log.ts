@@ -1,5 +1,5 @@
 import { pino, type DestinationStream, type Logger } from 'pino'
-import type { Settings } from './settings'
+import { SECRET_NAMES, type Settings } from './settings'
 
 /** Database errors quote the row at fault in other fields, and a row may hold a push token. */
 const errorFields = ({ name, message, stack }: Error): object => ({
@@ -13,12 +13,7 @@ export function createLog(
   settings: Settings,
   destination?: DestinationStream,
 ): Logger {
-  const secrets = [
-    settings.STEAM_API_KEY,
-    settings.TWITCH_CLIENT_SECRET,
-    settings.DATABASE_URL,
-    settings.PUSH_WEBHOOK_URL,
-  ]
+  const secrets = SECRET_NAMES.map((name) => settings[name])
     // A stand-in's key may be a plain short word, which must not be cut out of every line.
     .filter((secret): secret is string => (secret?.length ?? 0) >= 12)
   return pino(

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises'
+import { pause } from './pause'
 
 const LONGEST_BACK_OFF_PERIODS = 12
 
@@ -27,6 +27,6 @@ export async function repeat(
       waitMs = retryMs * Math.min(2 ** failures++, LONGEST_BACK_OFF_PERIODS)
     }
     const leftMs = Math.max(0, startedAt + waitMs - performance.now())
-    await sleep(leftMs, undefined, { signal }).catch(() => {})
+    await pause(leftMs, signal)
   }
 }

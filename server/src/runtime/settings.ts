@@ -67,6 +67,14 @@ export type Environment = Record<string, string | undefined>
 
 export const SETTING_NAMES = settingsSchema.keyof().options
 
+/** Kept out of the log, and from the programs that the backend runs. */
+export const SECRET_NAMES = [
+  'STEAM_API_KEY',
+  'TWITCH_CLIENT_SECRET',
+  'DATABASE_URL',
+  'PUSH_WEBHOOK_URL',
+] as const
+
 function conflictIn(settings: Settings): string | null {
   if (
     settings.SOURCE_POLL_MS < FASTEST_REAL_POLL_MS &&

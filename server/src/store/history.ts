@@ -9,7 +9,7 @@ import { unpackState } from './packed'
 import { foldRow } from './readMatches'
 import type { Tables } from './tables'
 
-const revisionsAfter = (
+const rowsAfter = (
   db: Db,
   { series, seq }: MatchState,
 ): SelectQueryBuilder<Tables, 'revisions', Tables['revisions']> =>
@@ -53,7 +53,7 @@ export async function readStretch(
     .where((eb) => eb('time', '<=', new Date(from)).or('seq', '=', 1))
     .executeTakeFirstOrThrow()
   const start = unpackState(checkpoint.state)
-  const rows = await revisionsAfter(db, start)
+  const rows = await rowsAfter(db, start)
     .where('time', '<=', new Date(to))
     .execute()
   const earlier = rows.filter(({ time }) => time.getTime() <= from)
@@ -76,7 +76,7 @@ export async function readStateAtClock(
     .executeTakeFirst()
   if (!checkpoint) return null
   let state = unpackState(checkpoint.state)
-  const rows = await revisionsAfter(db, state).limit(CHECKPOINT_EVERY).execute()
+  const rows = await rowsAfter(db, state).limit(CHECKPOINT_EVERY).execute()
   for (const row of rows) {
     const next = foldRow(state, row)
     const header = currentGame(next)?.header

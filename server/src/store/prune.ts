@@ -1,6 +1,6 @@
+import { DAY_MS, HOUR_MS } from '@lmt/core/time'
 import type { Db } from './database'
 
-const HOUR_MS = 3_600_000
 export const REWIND_DAYS = 14
 /** Twitch allows its data to be kept for 24 hours. */
 const CASTS_KEPT_MS = 23 * HOUR_MS
@@ -14,7 +14,7 @@ export async function pruneRewind(db: Db, now: number): Promise<boolean> {
     .select('id')
     .where('has_rewind', '=', true)
     .where('status', 'in', ['finished', 'cancelled'])
-    .where('changed_at', '<', new Date(now - REWIND_DAYS * 24 * HOUR_MS))
+    .where('changed_at', '<', new Date(now - REWIND_DAYS * DAY_MS))
     .limit(MATCHES_AT_ONCE)
   const pruned = await db
     .updateTable('matches')

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events'
 import type { Cast } from '@lmt/core/model/cast'
 import type { League } from '@lmt/core/model/series'
+import { MINUTE_MS } from '@lmt/core/time'
 import { Mutex } from 'async-mutex'
 import type { Changes } from '../ingest/storage'
 import type { LeagueInfo } from '../sources/source'
@@ -16,7 +17,7 @@ import { readCurrent, readMatches } from './readMatches'
 import { writeChanges } from './writeChanges'
 
 /** A match stays in memory this long after its last change: fans may be 15 minutes behind. */
-const HELD_AFTER_END_MS = 30 * 60_000
+const HELD_AFTER_END_MS = 30 * MINUTE_MS
 
 /**
  * The database, and the board that mirrors what is current in it. The leader writes through it,

@@ -4,12 +4,9 @@ import { streamView } from '@lmt/core/views/stream'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import createError from 'http-errors'
 import sortBy from 'lodash/sortBy'
-import { z } from 'zod'
+import { publicFor } from '../api/cacheControl'
+import { matchParams } from '../api/routes/schemas'
 import type { Context } from '../runtime/context'
-
-const params = z.object({
-  id: z.string().regex(/^[\w-]{1,64}$/, 'must be a match id'),
-})
 
 export const streamRoutes =
   ({ db, onAir }: Context): FastifyPluginAsyncZod =>
@@ -27,7 +24,7 @@ export const streamRoutes =
       {
         schema: {
           summary: 'The casts of a match: those that name both teams first',
-          params,
+          params: matchParams,
           response: { 200: streamsReplySchema },
         },
       },
@@ -35,7 +32,7 @@ export const streamRoutes =
         const casts = onAir.casts().get(id)
         if (!casts && !(await isStored(id)))
           throw createError(404, `There is no match ${id}`)
-        reply.header('Cache-Control', 'public, max-age=5')
+        reply.header('Cache-Control', publicFor(5))
         return {
           streams: sortBy(
             casts,

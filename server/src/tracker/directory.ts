@@ -1,8 +1,9 @@
-import { createHash } from 'node:crypto'
 import type { League, Team } from '@lmt/core/model/series'
+import { DAY_MS } from '@lmt/core/time'
+import { shortHash } from '../shortHash'
 import type { LeagueInfo, TeamInfo } from '../sources/source'
 
-const FEATURED_LEAD_MS = 7 * 86_400_000
+const FEATURED_LEAD_MS = 7 * DAY_MS
 
 const utcDate = (time: number): string =>
   new Date(time).toISOString().slice(0, 10)
@@ -15,10 +16,7 @@ export function publicTeam({
   region,
   logoSource,
 }: TeamInfo): Team {
-  const version = createHash('sha1')
-    .update(logoSource)
-    .digest('hex')
-    .slice(0, 6)
+  const version = shortHash(logoSource, 6)
   return {
     id,
     name,

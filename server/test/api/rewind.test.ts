@@ -1,6 +1,7 @@
 import { cursorOf, fold } from '@lmt/core/feed/fold'
 import { gameShape } from '@lmt/core/feed/format'
 import { stretchMessage, updateMessage } from '@lmt/core/feed/messages'
+import { DAY_MS } from '@lmt/core/time'
 import { gameView } from '@lmt/core/views/game'
 import fc from 'fast-check'
 import { beforeAll, expect, it } from 'vitest'
@@ -8,8 +9,6 @@ import { currentGame } from '../../src/store/games'
 import { describeOnBoth } from '../store/databases'
 import { Story } from '../store/story'
 import { serveStore, type Served } from './serve'
-
-const DAY_MS = 86_400_000
 
 const gamePlan = fc.record({
   joinedAtSec: fc.constantFrom(0, 0, 900),

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@lmt/core/time'
 import { expect, test } from 'vitest'
 import { onBothDatabases } from './support/onBothDatabases'
-import { DAY_MS, idOf, league, series, team } from './support/rows'
+import { idOf, league, series, team } from './support/rows'
 
 const JUNE_12 = Date.parse('2026-06-12T02:00Z')
 const event = { leagueName: 'Worlds', stage: 'Swiss', stageHasTable: true }

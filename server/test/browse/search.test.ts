@@ -1,7 +1,8 @@
+import { DAY_MS } from '@lmt/core/time'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { onBothDatabases } from './support/onBothDatabases'
-import { DAY_MS, league, series, team } from './support/rows'
+import { league, series, team } from './support/rows'
 
 const daysAgo = (days) => Date.now() - days * DAY_MS
 const major = { leagueName: 'The International 2026' }

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises'
+import { MINUTE_MS } from '@lmt/core/time'
 import { pino } from 'pino'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { createIngest } from '../../src/ingest'
@@ -7,7 +8,7 @@ import { HealthRecord } from '../../src/runtime/health'
 import { createScriptedSource } from '../../src/sources/scripted'
 import type { MatchSource } from '../../src/sources/source'
 import { eventually } from '../support/following'
-import { frame, MINUTE } from '../support/league'
+import { frame } from '../support/league'
 import { MemoryStore } from '../support/memoryStore'
 
 function lead(source: MatchSource, store = new MemoryStore()) {
@@ -133,7 +134,7 @@ test('ingestion starts once the store can be read', async () => {
 })
 
 test('a backlog is played in its own time, in few commits, with no alert, and only once', async () => {
-  const start = Date.now() - 60 * MINUTE
+  const start = Date.now() - 60 * MINUTE_MS
   const moments = Array.from({ length: 600 }, (_, poll) => start + poll * 5000)
   const asked: number[] = []
   const source = Object.assign(createScriptedSource(), {

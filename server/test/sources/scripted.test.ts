@@ -5,6 +5,7 @@ import type {
   MatchView,
   SearchReply,
 } from '@lmt/core/api/matches'
+import { DAY_MS } from '@lmt/core/time'
 import { describe, expect, it, onTestFinished } from 'vitest'
 import { createScriptedSource } from '../../src/sources/scripted'
 import { startTestBackend } from '../support/backend'
@@ -136,7 +137,7 @@ describe('the stand-in', () => {
 
     const [match] = await matches('finished')
     expect(
-      Math.round((Date.now() - Date.parse(match!.scheduledAt)) / 86_400_000),
+      Math.round((Date.now() - Date.parse(match!.scheduledAt)) / DAY_MS),
     ).toBe(3)
     expect((await json<SearchReply>('/search?q=ab')).teams).toMatchObject([
       { name: 'Abyss Wardens' },

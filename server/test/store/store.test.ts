@@ -1,4 +1,5 @@
 import type { Cast } from '@lmt/core/model/cast'
+import { DAY_MS, HOUR_MS } from '@lmt/core/time'
 import { beforeAll, expect, it } from 'vitest'
 import { readMatches } from '../../src/store/readMatches'
 import { Store } from '../../src/store/store'
@@ -6,8 +7,6 @@ import { openTestContext } from '../support/backend'
 import { describeOnBoth } from './databases'
 import { Story } from './story'
 
-const HOUR_MS = 3_600_000
-const DAY_MS = 24 * HOUR_MS
 const TEAM = {
   id: '1',
   name: 'Leviatán',

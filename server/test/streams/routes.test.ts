@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@lmt/core/time'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { createScriptedSource } from '../../src/sources/scripted'
 import { startTestBackend } from '../support/backend'
@@ -65,13 +66,13 @@ test('casts stay for 15 minutes after a match ends', async () => {
   await until(async () =>
     expect((await json(`/matches/${match.id}`)).status).toBe('finished'),
   )
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 14 * 60_000 })
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 14 * MINUTE_MS })
   onTestFinished(() => void vi.useRealTimers())
   const lastSweep = async () => JSON.stringify(await json('/health'))
   const before = await lastSweep()
   await until(async () => expect(await lastSweep()).not.toBe(before))
   await listed(5)
-  vi.setSystemTime(Date.now() + 2 * 60_000)
+  vi.setSystemTime(Date.now() + 2 * MINUTE_MS)
   await listed(0)
 })
 

@@ -1,5 +1,6 @@
 // One league played through the pure tracker, on a clock that the test moves.
 import type { BestOf, Side } from '@lmt/core/model/series'
+import { DAY_MS } from '@lmt/core/time'
 import {
   asSaved,
   changesBetween,
@@ -26,9 +27,6 @@ import {
 import { MemoryStore } from './memoryStore'
 
 export const [A, B, C] = ['11', '22', '33']
-export const MINUTE = 60_000
-export const HOUR = 60 * MINUTE
-export const DAY = 24 * HOUR
 export const START = Date.UTC(2026, 7, 13, 12)
 const POLL_MS = 5000
 
@@ -37,8 +35,8 @@ export const LEAGUE: LeagueInfo = {
   name: 'Harbor League',
   tier: 'professional',
   isChampionship: false,
-  startsAt: START - 30 * DAY,
-  endsAt: START + 30 * DAY,
+  startsAt: START - 30 * DAY_MS,
+  endsAt: START + 30 * DAY_MS,
   lastActiveAt: START,
 }
 

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto'
 import type { IncomingMessage, ServerResponse } from 'node:http'
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
 import { encodeMessage } from '@lmt/core/feed/messages'
 import type { Shape } from '@lmt/core/codec/shape'
+import { shortHash } from '../../shortHash'
 
 /** Below this, the two headers that compression adds cost more than it saves. */
 const WORTH_COMPRESSING_BYTES = 400
@@ -23,8 +23,9 @@ type Coding = keyof typeof COMPRESSORS
 const ACCEPTS_BROTLI = /\bbr\b(?!\s*;\s*q=0(?![.\d]*[1-9]))/i
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?![.\d]*[1-9]))/i
 
-export const contentHash = (bytes: Uint8Array): string =>
-  createHash('sha1').update(bytes).digest('base64url').slice(0, 8)
+/** Short, as it rides on every poll. */
+export const tagOf = (bytes: Uint8Array): string =>
+  shortHash(bytes, 8, 'base64url')
 
 interface Variant {
   /** A small one is a Latin-1 string, which Node joins to the headers for a single write. */
@@ -46,7 +47,7 @@ export class Encoded {
     cacheControl: string,
   ) {
     this.#isCompressible = body.length >= WORTH_COMPRESSING_BYTES
-    this.#etag = `"${contentHash(body)}"`
+    this.#etag = `"${tagOf(body)}"`
     this.#cacheHeaders = [
       ...['Cache-Control', cacheControl],
       ...['ETag', `W/${this.#etag}`],

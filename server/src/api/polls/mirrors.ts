@@ -1,7 +1,7 @@
 import { diff, pack, type Shape } from '@lmt/core/codec/shape'
 import type { Mirror, MirrorUpdate } from '@lmt/core/feed/mirror'
 import { LRUCache } from 'lru-cache'
-import { contentHash } from './encoded'
+import { tagOf } from './encoded'
 
 /** The recent versions of mirrored values, by tag, to patch from whichever one an app holds. */
 export class Mirrors<T extends object> {
@@ -16,7 +16,7 @@ export class Mirrors<T extends object> {
   }
 
   remember(value: T): Mirror<T> {
-    const tag = this.#tags.get(value) ?? contentHash(pack(this.shape, value))
+    const tag = this.#tags.get(value) ?? tagOf(pack(this.shape, value))
     this.#tags.set(value, tag)
     this.#values.set(tag, value)
     return { tag, value }

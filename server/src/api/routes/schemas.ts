@@ -1,3 +1,4 @@
+import { idSchema } from '@lmt/core/api/id'
 import { z } from 'zod'
 import type { Store } from '../../store/store'
 import type { Polls } from '../polls/polls'
@@ -8,13 +9,9 @@ export interface RouteOptions {
   isDemo: boolean
 }
 
-export const matchParams = z.object({
-  id: z.string().regex(/^[\w-]{1,64}$/, 'must be a match id'),
-})
+export const matchParams = z.object({ id: idSchema('a match id') })
 
-export const gameParams = z.object({
-  id: z.string().regex(/^[\w-]{1,64}$/, 'must be a game id'),
-})
+export const gameParams = z.object({ id: idSchema('a game id') })
 
 /** A cursor or tag. One that we don't know is no error: it gets a fresh copy. */
 export const token = z.string().max(100).default('')

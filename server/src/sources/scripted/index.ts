@@ -1,4 +1,5 @@
 // The stand-in: a source that tests drive in process. docs/demo.md shows how.
+import { DAY_MS, HOUR_MS } from '@lmt/core/time'
 import type {
   LiveGames,
   GameResult,
@@ -10,8 +11,6 @@ import type {
 } from '../source'
 import { ScriptedMatch, type MatchPlan } from './match'
 
-const HOUR_MS = 3_600_000
-const DAY_MS = 24 * HOUR_MS
 const TEAM_NAMES = [
   'Abyss Wardens',
   'Copper Foxes',

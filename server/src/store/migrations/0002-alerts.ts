@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely'
 
-const statements = [
+const STATEMENTS = [
   sql`create table installs (
     id uuid primary key,
     push_token text,
@@ -41,5 +41,5 @@ const statements = [
 ]
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  for (const statement of statements) await statement.execute(db)
+  for (const statement of STATEMENTS) await statement.execute(db)
 }

@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises'
 import pg from 'pg'
 import type { Logger } from 'pino'
+import { pause } from '../../runtime/pause'
 import type { Member } from '../database'
 
 /** A backend that has been silent for this long, frozen or cut off, loses what it had locked. */
@@ -15,9 +15,6 @@ interface Group {
   self: string
   log: Logger
 }
-
-const heartbeat = (signal: AbortSignal): Promise<void> =>
-  sleep(HEARTBEAT_MS, undefined, { signal }).catch(() => {})
 
 /** Listens and stands for leader on one connection. The lock, and so the lead, ends with it. */
 async function attend(
@@ -48,7 +45,7 @@ async function attend(
         [name],
       )
       if (rows[0]?.leads) leading ??= member.lead(signal).catch(end)
-      await heartbeat(signal)
+      await pause(HEARTBEAT_MS, signal)
     }
   } catch (error) {
     end(error)
@@ -71,6 +68,6 @@ export async function joinGroup(
         group.log.warn({ reason }, 'Lost the database, and will keep trying')
       lastReason = reason
     })
-    await heartbeat(stop)
+    await pause(HEARTBEAT_MS, stop)
   }
 }

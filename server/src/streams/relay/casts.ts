@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import { MINUTE_MS } from '@lmt/core/time'
 import { LRUCache } from 'lru-cache'
 import { isExpired, type Origin } from './origin'
 import { readRenditions, type Renditions } from './renditions'
 
 export const MOST_PLAYLIST_BYTES = 4 * 1024 * 1024
 /** A cast that nobody has asked for in this long is resolved anew. */
-const IDLE_MS = 10 * 60_000
+const IDLE_MS = 10 * MINUTE_MS
 /** However many viewers retry, a channel's resolver rests this long between runs. */
 const REST_MS = 1000
 

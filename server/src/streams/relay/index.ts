@@ -2,12 +2,12 @@ import type { CastOffer } from '@lmt/core/api/streams'
 import type { Cast } from '@lmt/core/model/cast'
 import createError from 'http-errors'
 import { LRUCache } from 'lru-cache'
+import { shortHash } from '../../shortHash'
 import { createResolvedCasts } from './casts'
-import { contentHash } from './contentHash'
 import { castOffer, masterPlaylist, videosUpTo } from './masters'
 import type { Origin } from './origin'
 import { findRendition, type Rendition } from './renditions'
-import { createWindows } from './windows'
+import { createWindows, HASH_LENGTH } from './windows'
 
 const CACHE_BYTES = 64 * 1024 * 1024
 const MOST_FILE_BYTES = 16 * 1024 * 1024
@@ -72,7 +72,7 @@ export function createRelay(origin: Origin, cacheBytes = CACHE_BYTES): Relay {
         download,
         "The cast's playlist names no such file",
       )
-      return { bytes, hash: contentHash(bytes) }
+      return { bytes, hash: shortHash(bytes, HASH_LENGTH) }
     },
   })
 

@@ -2,18 +2,13 @@ import { execFile, type ExecFileException } from 'node:child_process'
 import { promisify } from 'node:util'
 import omit from 'lodash/omit'
 import pLimit from 'p-limit'
+import { SECRET_NAMES } from '../../runtime/settings'
 import { isWebAddress } from './download'
 import { originError, type Origin } from './origin'
 
 export const MOST_PROCESSES = 4
 const MOST_WAITING = 32
 const MOST_OUTPUT_BYTES = 64 * 1024
-const SECRETS = [
-  'STEAM_API_KEY',
-  'TWITCH_CLIENT_SECRET',
-  'DATABASE_URL',
-  'PUSH_WEBHOOK_URL',
-]
 
 const run = promisify(execFile)
 
@@ -35,7 +30,7 @@ export function createResolver(
       throw originError('MEDIA_RESOLVER has too many casts waiting')
     const { stdout } = await limit(() =>
       run(program, [channel], {
-        env: omit(process.env, SECRETS),
+        env: omit(process.env, SECRET_NAMES),
         timeout: timeoutMs,
         killSignal: 'SIGKILL',
         maxBuffer: MOST_OUTPUT_BYTES,

@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import createError from 'http-errors'
 import { z } from 'zod'
+import { publicFor } from '../../api/cacheControl'
 import type { OnAir } from '../../runtime/context'
 import { FILE_LIFE_SEC, type Relay } from '.'
 
@@ -28,7 +29,7 @@ const videoQuery = z.object({
 const sendPlaylist = (reply: FastifyReply, text: string): FastifyReply =>
   reply
     .type('application/vnd.apple.mpegurl')
-    .header('Cache-Control', 'public, max-age=1')
+    .header('Cache-Control', publicFor(1))
     .send(text)
 
 export const mediaRoutes =
@@ -56,7 +57,7 @@ export const mediaRoutes =
       },
       async ({ params }, reply) => {
         const offer = await relay.offer(params.channel)
-        reply.header('Cache-Control', 'public, max-age=1')
+        reply.header('Cache-Control', publicFor(1))
         return offer
       },
     )
@@ -101,7 +102,7 @@ export const mediaRoutes =
         const extension = params.file.split('.')[1] ?? ''
         return reply
           .type(CONTENT_TYPES[extension] ?? 'application/octet-stream')
-          .header('Cache-Control', `public, max-age=${FILE_LIFE_SEC}`)
+          .header('Cache-Control', publicFor(FILE_LIFE_SEC))
           .header('ETag', `"${hash}"`)
           .send(bytes)
       },

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { LRUCache } from 'lru-cache'
+import { shortHash } from '../../shortHash'
 import { MOST_PLAYLIST_BYTES } from './casts'
-import { contentHash } from './contentHash'
 import type { Location, Origin } from './origin'
 import type { Rendition } from './renditions'
 import {
@@ -13,6 +13,7 @@ import {
 
 /** Half a segment: a live playlist is fetched this often at most, whatever the audience. */
 const FRESH_MS = 1000
+export const HASH_LENGTH = 12
 const MOST_SHARED_FILE_BYTES = 1024 * 1024
 
 export interface Windows {
@@ -29,7 +30,7 @@ export function createWindows(origin: Origin): Windows {
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context }) {
       const { bytes } = await origin.download(context, MOST_SHARED_FILE_BYTES)
-      return contentHash(bytes)
+      return shortHash(bytes, HASH_LENGTH)
     },
   })
 

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto'
 import { EMPTY_MATCH, type Revision } from '@lmt/core/feed/fold'
 import type { MatchState } from '@lmt/core/model/match'
 import type { BestOf, GameHeader } from '@lmt/core/model/series'
+import { shortHash } from '../../shortHash'
 import type { ScheduleNode } from '../../sources/source'
 import type { Registry } from './registry'
 
@@ -79,11 +79,9 @@ export function blankMatch(
   origin: string,
   now: number,
 ): Match {
-  const digest = createHash('sha1')
-    .update(`${leagueId}/${origin}/${now}`)
-    .digest()
+  const digest = shortHash(`${leagueId}/${origin}/${now}`, 12)
   return {
-    id: digest.readUIntBE(0, 6).toString(36).padStart(10, '0'),
+    id: parseInt(digest, 16).toString(36).padStart(10, '0'),
     state: EMPTY_MATCH,
     notes: {
       leagueId,

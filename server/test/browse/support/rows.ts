@@ -1,6 +1,5 @@
+import { DAY_MS } from '@lmt/core/time'
 import { publicLeague, publicTeam } from '../../../src/tracker/directory'
-
-export const DAY_MS = 86_400_000
 
 const ids = new Map()
 /** The same name always gets the same id. */

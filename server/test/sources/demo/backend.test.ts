@@ -3,12 +3,12 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import type { GameView } from '@lmt/core/api/game'
 import type { FeaturedReply, MatchPage, MatchView } from '@lmt/core/api/matches'
+import { MINUTE_MS } from '@lmt/core/time'
 import range from 'lodash/range'
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest'
 import { createDemoSource } from '../../../src/sources/demo'
 import { startTestBackend } from '../../support/backend'
 
-const MINUTE = 60_000
 const FIRST_START = Date.UTC(2027, 2, 9, 14, 22, 7)
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'lmt-demo-'))
 
@@ -80,7 +80,9 @@ describe('a backend with no Steam key', () => {
     )
     const games = await gamesOf([...(await live()), ...withStats])
     const { event } = await backend.json<FeaturedReply>('/events/featured')
-    const twoWeeksAgo = new Date(FIRST_START - 13 * 1440 * MINUTE).toISOString()
+    const twoWeeksAgo = new Date(
+      FIRST_START - 13 * 1440 * MINUTE_MS,
+    ).toISOString()
 
     games.forEach(expectWholeHistory)
     expect(withStats.length).toBeGreaterThanOrEqual(8)
@@ -106,7 +108,7 @@ describe('a backend with no Steam key', () => {
   ])(
     'carries on after %s, with no gap, and no match lost or twice',
     async (_, minutes) => {
-      await startAt(FIRST_START + minutes * MINUTE)
+      await startAt(FIRST_START + minutes * MINUTE_MS)
       ;(await gamesOf(await live())).forEach(expectWholeHistory)
 
       expect(await matches('status=cancelled')).toEqual([])

@@ -1,17 +1,16 @@
+import { DAY_MS, MINUTE_MS } from '@lmt/core/time'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { createDemoSource } from '../../../src/sources/demo'
 import { featuredLeague } from '../../../src/tracker/directory'
 
-const MINUTE = 60_000
-const DAY = 1440 * MINUTE
 const WEEK_START = Date.UTC(2027, 0, 7)
 
 const anyMoment = fc.oneof(
   fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2036, 0) }),
   fc.integer({
-    min: WEEK_START - 120 * MINUTE,
-    max: WEEK_START + 120 * MINUTE,
+    min: WEEK_START - 120 * MINUTE_MS,
+    max: WEEK_START + 120 * MINUTE_MS,
   }),
 )
 
@@ -73,13 +72,13 @@ describe('the demo, at any moment', () => {
       const { nodes } = await calendarAt(now)
       const daysAgo = nodes
         .filter((node) => node.isCompleted)
-        .map((node) => Math.floor((now - node.scheduledAt!) / DAY))
+        .map((node) => Math.floor((now - node.scheduledAt!) / DAY_MS))
       const upcoming = nodes.filter((node) => !node.hasStarted)
 
       expect(new Set(daysAgo).size).toBeGreaterThanOrEqual(14)
       expect(
         Math.min(...upcoming.map((node) => node.scheduledAt!)) - now,
-      ).toBeLessThanOrEqual(5 * MINUTE)
+      ).toBeLessThanOrEqual(5 * MINUTE_MS)
       expect(upcoming.some(({ teamIds }) => teamIds.includes(null))).toBe(true)
       expect(upcoming.flatMap(({ games }) => games)).toEqual([])
     }))
@@ -104,7 +103,7 @@ describe('the demo, at any moment', () => {
     fc.assert(
       fc.asyncProperty(
         anyMoment,
-        fc.integer({ min: -20 * MINUTE, max: 20 * MINUTE }),
+        fc.integer({ min: -20 * MINUTE_MS, max: 20 * MINUTE_MS }),
         async (now, shift) => {
           const used = createDemoSource()
           await used.liveGames(now + shift)
@@ -119,10 +118,10 @@ describe('the demo, at any moment', () => {
   it('still lists what was live before a long sleep', async () => {
     const source = createDemoSource()
     const { frames } = await source.liveGames(WEEK_START)
-    await source.liveGames(WEEK_START + DAY)
+    await source.liveGames(WEEK_START + DAY_MS)
     const schedules = await source.schedules(
       frames.map(({ leagueId }) => leagueId),
-      WEEK_START + DAY,
+      WEEK_START + DAY_MS,
     )
     const completed = schedules
       .flatMap(({ nodes }) => nodes)
@@ -137,7 +136,7 @@ describe('the demo, at any moment', () => {
     always(async (now) => {
       const source = createDemoSource()
       const { id, leagueId, radiant } = (await source.liveGames(now)).frames[0]!
-      const later = now + 60 * MINUTE
+      const later = now + 60 * MINUTE_MS
       const listed = (await calendarAt(later)).nodes
         .flatMap(({ games }) => games)
         .find((game) => game.id === id)!

@@ -1,14 +1,6 @@
+import { HOUR_MS, MINUTE_MS } from '@lmt/core/time'
 import { expect, test } from 'vitest'
-import {
-  A,
-  frame,
-  HOUR,
-  League,
-  MINUTE,
-  node,
-  playedNode,
-  START,
-} from '../../support/league'
+import { A, frame, League, node, playedNode, START } from '../../support/league'
 
 const scheduled = () => new League().schedule([node()]).poll()
 
@@ -44,7 +36,7 @@ test.each<[string, () => League]>([
   ],
   [
     'a node is first seen just after its start',
-    () => new League().outage(5 * MINUTE).schedule([playedNode({})]),
+    () => new League().outage(5 * MINUTE_MS).schedule([playedNode({})]),
   ],
 ])('one alert when %s', (_, play) => {
   const league = play()
@@ -65,20 +57,20 @@ test.each<[string, () => League]>([
     'a game found far along after an outage',
     () =>
       scheduled()
-        .outage(HOUR)
+        .outage(HOUR_MS)
         .poll(frame(1, { clock: 2000 })),
   ],
   [
     'a node found started after an outage',
     () =>
       scheduled()
-        .outage(HOUR)
+        .outage(HOUR_MS)
         .schedule([playedNode({})]),
   ],
   [
     'a node first seen an hour after its start',
     () =>
-      new League().schedule([playedNode({}, { scheduledAt: START - HOUR })]),
+      new League().schedule([playedNode({}, { scheduledAt: START - HOUR_MS })]),
   ],
   [
     'a match that is already over',

@@ -1,13 +1,11 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lmt/core/time'
 import { expect, test } from 'vitest'
 import { allMatches } from '../../../src/tracker/series/tracker'
 import {
   A,
   B,
-  DAY,
   frame,
-  HOUR,
   League,
-  MINUTE,
   node,
   playedNode,
   START,
@@ -17,20 +15,20 @@ const running = frame(1, { clock: 1200 })
 const gameOf = (league: League) => league.match.games[0]!
 
 test('case 16: a game that vanishes ends with no winner, and its match closes', () => {
-  const league = new League().poll(running).pollFor(9 * MINUTE)
+  const league = new League().poll(running).pollFor(9 * MINUTE_MS)
   expect(gameOf(league).status).toBe('live')
-  league.pollFor(MINUTE)
+  league.pollFor(MINUTE_MS)
   expect(gameOf(league)).toMatchObject({
     status: 'finished',
     winner: null,
     endedAt: league.now,
   })
-  expect(league.pollFor(79 * MINUTE).summary).toEqual(['live 0-0'])
-  expect(league.pollFor(MINUTE).summary).toEqual(['finished 0-0'])
+  expect(league.pollFor(79 * MINUTE_MS).summary).toEqual(['live 0-0'])
+  expect(league.pollFor(MINUTE_MS).summary).toEqual(['finished 0-0'])
 })
 
 test('a winner that comes late is filled in', () => {
-  const league = new League().poll(running).pollFor(2 * HOUR)
+  const league = new League().poll(running).pollFor(2 * HOUR_MS)
   const { endedAt } = gameOf(league)
   league.result(1, 'dire', { kills: { radiant: 20, dire: 41 } })
   expect(gameOf(league)).toMatchObject({
@@ -45,7 +43,7 @@ test('a winner that comes late is filled in', () => {
 test('neither an outage nor an unreadable entry counts as absence', () => {
   const league = new League()
     .poll(running)
-    .outage(3 * HOUR)
+    .outage(3 * HOUR_MS)
     .poll()
   for (let poll = 0; poll < 200; poll++) league.reply([], ['1'])
   expect(gameOf(league)).toMatchObject({
@@ -55,12 +53,12 @@ test('neither an outage nor an unreadable entry counts as absence', () => {
 })
 
 test('a match that was live a day ago closes with the first good reply', async () => {
-  const league = await new League().poll(running).outage(DAY).restart()
+  const league = await new League().poll(running).outage(DAY_MS).restart()
   expect(league.poll().summary).toEqual(['finished 0-0'])
 })
 
 test('case 25: a match that is live, absent, then live alerts once, also across a restart', async () => {
-  const league = new League().poll(frame(1)).pollFor(2 * HOUR)
+  const league = new League().poll(frame(1)).pollFor(2 * HOUR_MS)
   await league.restart()
   league.poll(frame(1, { clock: 60 }))
   expect(league.summary).toEqual(['live 0-0'])
@@ -87,7 +85,7 @@ test('a game with a result stays finished however long it lingers', () => {
   const last = frame(1, { bestOf: 1, clock: 2400 })
   const league = new League().play(1, 'radiant', { bestOf: 1 })
   const before = league.match
-  for (let hour = 0; hour < 30; hour++) league.outage(HOUR).poll(last)
+  for (let hour = 0; hour < 30; hour++) league.outage(HOUR_MS).poll(last)
   expect(league.match).toEqual(before)
 })
 
@@ -100,7 +98,7 @@ test('a result waits while the delayed feed is still playing the game', () => {
     ['1:1', '2:2'],
   ])
   league
-    .pollFor(2 * MINUTE, late(2000))
+    .pollFor(2 * MINUTE_MS, late(2000))
     .schedule(decided)
     .poll(late(2398))
     .schedule(decided)
@@ -111,8 +109,8 @@ test('a result waits while the delayed feed is still playing the game', () => {
 })
 
 test.each([
-  [2398, MINUTE],
-  [1200, 11 * MINUTE],
+  [2398, MINUTE_MS],
+  [1200, 11 * MINUTE_MS],
 ])(
   'a game that lingers at %i s does not hold its result back for good',
   (clock, wait) => {
@@ -134,7 +132,7 @@ test('a match ends when the schedule says so, with no winner invented for its ga
 
 test('a closed match leaves memory, and its node does not make it again', () => {
   const nodes = [playedNode({ 1: A, 2: A }, { isCompleted: true })]
-  const league = new League().schedule(nodes).outage(DAY).poll()
+  const league = new League().schedule(nodes).outage(DAY_MS).poll()
   expect(allMatches(league.tracker)).toEqual([])
   expect(league.schedule(nodes).summary).toEqual(['finished 2-0'])
 })

@@ -1,14 +1,12 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lmt/core/time'
 import { expect, test } from 'vitest'
 import { trackLinks } from '../../../src/tracker/series/tracker'
 import {
   A,
   B,
   C,
-  DAY,
   frame,
-  HOUR,
   League,
-  MINUTE,
   node,
   playedNode,
   START,
@@ -38,7 +36,7 @@ test.each([
     const league = new League()
       .poll(frame(1, { bestOf }))
       .poll(frame(1, { bestOf, clock }))
-      .pollFor(15 * MINUTE)
+      .pollFor(15 * MINUTE_MS)
       .poll(frame(2, { bestOf }))
     expect([league.summary, league.numbers]).toEqual([['live 0-0'], ['1:2']])
     expect(league.store.alerts).toHaveLength(1)
@@ -52,7 +50,7 @@ test('case 7: the old game may linger in the feed, also after the remake has end
     .poll(frame(2), old)
     .poll(old, frame(2, { clock: 2400 }))
   expect(league.numbers).toEqual(['1:2'])
-  league.pollFor(MINUTE, old).result(2, 'dire').pollFor(MINUTE, old)
+  league.pollFor(MINUTE_MS, old).result(2, 'dire').pollFor(MINUTE_MS, old)
   expect([league.summary, league.numbers]).toEqual([['live 0-1'], ['1:2']])
   expect(league.match.games[0]?.status).toBe('finished')
 })
@@ -62,7 +60,7 @@ test('the next game waits while the delayed feed still plays the one before, but
   const league = new League()
   for (const clock of [2000, 2005, 2010]) league.poll(frame(1, { clock }), next)
   expect(league.match.games).toMatchObject([{ status: 'live', clockSec: 2010 }])
-  league.pollFor(MINUTE, frame(1, { clock: 2010 }), next)
+  league.pollFor(MINUTE_MS, frame(1, { clock: 2010 }), next)
   expect(league.numbers).toEqual(['1:1', '2:2'])
 })
 
@@ -81,7 +79,7 @@ test('two single games of the same teams can run side by side', () => {
 test('a game that names another node leaves alone a match that was due long ago', () => {
   const league = new League()
     .schedule([node()])
-    .outage(10 * HOUR)
+    .outage(10 * HOUR_MS)
     .poll(frame(1, { nodeId: '9' }))
   expect(league.summary).toEqual(['scheduled 0-0', 'live 0-0'])
   expect(league.schedule([node()]).summary).toEqual([
@@ -111,14 +109,14 @@ test("a scheduled match's last possible game is remade by any game that follows 
   const league = new League()
     .schedule([node({ bestOf: 1 })])
     .play(1)
-    .pollFor(MINUTE, frame(2))
+    .pollFor(MINUTE_MS, frame(2))
   expect([league.numbers, league.store.alerts.length]).toEqual([['1:2'], 1])
 })
 
 test('a game taken for a remake counts again once it has a winner', () => {
   const league = new League()
     .poll(frame(1, { clock: 180 }))
-    .outage(HOUR)
+    .outage(HOUR_MS)
     .poll(frame(2))
     .result(1, 'dire')
   expect([league.summary, league.numbers]).toEqual([
@@ -140,10 +138,10 @@ test.each(['pollFor', 'outage'] as const)(
   (wait) => {
     const league = new League()
       .play(1, 'radiant')
-      .pollFor(32 * MINUTE)
+      .pollFor(32 * MINUTE_MS)
       .play(2, 'dire', { wins: [1, 0] })
     expect(league.summary).toEqual(['live 1-1'])
-    league[wait](3 * HOUR).poll(frame(3))
+    league[wait](3 * HOUR_MS).poll(frame(3))
     expect(league.summary).toEqual(['finished 1-1', 'live 0-0'])
     expect(league.store.alerts).toEqual(league.store.series.map(({ id }) => id))
   },
@@ -188,7 +186,7 @@ test('a short game that one side led by far is not taken for a remake', () => {
 })
 
 test('a match that closed in a very long break goes on, with no second alert', () => {
-  const league = new League().play(1, 'radiant').pollFor(2 * HOUR)
+  const league = new League().play(1, 'radiant').pollFor(2 * HOUR_MS)
   expect(league.summary).toEqual(['finished 1-0'])
   expect(league.poll(frame(2, { wins: [1, 0] })).summary).toEqual(['live 1-0'])
   expect(league.store.alerts).toHaveLength(1)
@@ -203,14 +201,14 @@ test('a host who corrects the best-of in game 2 reopens the match', () => {
 
 test('a game joins the nearest scheduled match of its teams, and none that is days away', () => {
   const nodes = [
-    node({ nodeId: '2', scheduledAt: START + 5 * HOUR }),
-    node({ scheduledAt: START + HOUR }),
+    node({ nodeId: '2', scheduledAt: START + 5 * HOUR_MS }),
+    node({ scheduledAt: START + HOUR_MS }),
   ]
   expect(new League().schedule(nodes).poll(frame(1)).summary).toEqual([
     'scheduled 0-0',
     'live 0-0',
   ])
-  const far = [node({ scheduledAt: START + 7 * DAY })]
+  const far = [node({ scheduledAt: START + 7 * DAY_MS })]
   expect(
     new League().schedule(far).poll(frame(1)).schedule(far).summary,
   ).toEqual(['scheduled 0-0', 'live 0-0'])

@@ -1,4 +1,5 @@
 import { BEST_OFS, SIDES, type Series } from '@lmt/core/model/series'
+import { HOUR_MS, MINUTE_MS } from '@lmt/core/time'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { isDecided } from '../../../src/tracker/series/score'
@@ -7,9 +8,7 @@ import {
   B,
   C,
   frame,
-  HOUR,
   League,
-  MINUTE,
   node,
   playedNode,
   START,
@@ -72,7 +71,7 @@ test('however a series is reported, it ends as one match with its true games and
           if (plan.result === 'late') late.push(report)
           if (plan.readsSchedule) readSchedule()
           if (plan.restarts) await league.restart()
-          league.pollFor(MINUTE)
+          league.pollFor(MINUTE_MS)
         }
         for (const report of late) report()
         readSchedule()
@@ -127,7 +126,9 @@ const anyNode = fc
       teamIds: fc.oneof(pair, fc.constant<[string, null]>([A, null])),
       bestOf: fc.option(fc.constantFrom(...BEST_OFS)),
       scheduledAt: fc.option(
-        fc.integer({ min: -30, max: 30 }).map((hours) => START + hours * HOUR),
+        fc
+          .integer({ min: -30, max: 30 })
+          .map((hours) => START + hours * HOUR_MS),
       ),
       hasStarted: fc.boolean(),
       isCompleted: fc.boolean(),
@@ -156,8 +157,8 @@ const anyNews = fc.oneof(
         league.result(id, side),
   ),
   fc.constantFrom(
-    (league: League) => league.pollFor(11 * MINUTE),
-    (league: League) => league.outage(HOUR / 2),
+    (league: League) => league.pollFor(11 * MINUTE_MS),
+    (league: League) => league.outage(HOUR_MS / 2),
     (league: League) => league.restart(),
   ),
 )

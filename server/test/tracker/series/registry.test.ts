@@ -1,15 +1,7 @@
+import { DAY_MS } from '@lmt/core/time'
 import { expect, test } from 'vitest'
 import { trackLeagues, trackTeams } from '../../../src/tracker/series/tracker'
-import {
-  A,
-  B,
-  DAY,
-  frame,
-  League,
-  LEAGUE,
-  node,
-  START,
-} from '../../support/league'
+import { A, B, frame, League, LEAGUE, node, START } from '../../support/league'
 
 const foxes = {
   id: A,
@@ -55,8 +47,8 @@ test("a team's own page outranks every mention, but its blanks erase nothing", (
 test('of the league list, only active leagues and those in play are stored', () => {
   const dormant = {
     ...LEAGUE,
-    endsAt: START - 90 * DAY,
-    lastActiveAt: START - 90 * DAY,
+    endsAt: START - 90 * DAY_MS,
+    lastActiveAt: START - 90 * DAY_MS,
   }
   const list = [dormant, { ...dormant, id: '8' }, { ...LEAGUE, id: '9' }]
   const league = new League()

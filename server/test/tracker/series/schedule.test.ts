@@ -1,14 +1,12 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lmt/core/time'
 import { expect, test } from 'vitest'
 import {
   A,
   B,
   C,
-  DAY,
   frame,
-  HOUR,
   League,
   LEAGUE,
-  MINUTE,
   node,
   playedNode,
   START,
@@ -25,32 +23,36 @@ test('case 9: a match dropped from the schedule is cancelled, and comes back wit
 })
 
 test('case 9: a match that never starts is cancelled, with or without its schedule', () => {
-  const league = new League().schedule([node()]).pollFor(3 * HOUR)
+  const league = new League().schedule([node()]).pollFor(3 * HOUR_MS)
   expect(league.summary).toEqual(['scheduled 0-0'])
-  expect(league.pollFor(HOUR).schedule([node()]).summary).toEqual([
+  expect(league.pollFor(HOUR_MS).schedule([node()]).summary).toEqual([
     'cancelled 0-0',
   ])
   expect(
     new League()
       .schedule([node()])
-      .outage(5 * HOUR)
+      .outage(5 * HOUR_MS)
       .schedule([node()]).summary,
   ).toEqual(['cancelled 0-0'])
 })
 
 test('case 9: a match that is long overdue when first seen is cancelled, once', () => {
   const nodes = [
-    node({ scheduledAt: START - DAY }),
-    node({ nodeId: '2', scheduledAt: START - DAY, teamIds: [null, null] }),
+    node({ scheduledAt: START - DAY_MS }),
+    node({ nodeId: '2', scheduledAt: START - DAY_MS, teamIds: [null, null] }),
   ]
-  const league = new League().schedule(nodes).outage(DAY).poll().schedule(nodes)
+  const league = new League()
+    .schedule(nodes)
+    .outage(DAY_MS)
+    .poll()
+    .schedule(nodes)
   expect(league.summary).toEqual(['cancelled 0-0'])
 })
 
 test('a cancelled match that is played after all goes live and alerts', () => {
   const league = new League()
     .schedule([node()])
-    .pollFor(5 * HOUR)
+    .pollFor(5 * HOUR_MS)
     .poll(frame(1))
   expect([league.summary, league.store.alerts.length]).toEqual([
     ['live 0-0'],
@@ -59,15 +61,15 @@ test('a cancelled match that is played after all goes live and alerts', () => {
 })
 
 test('a cancelled match with a new date is upcoming again, even days later', () => {
-  const moved = [node({ scheduledAt: START + 5 * DAY })]
+  const moved = [node({ scheduledAt: START + 5 * DAY_MS })]
   const cancelled = () =>
     new League()
       .schedule([node()])
-      .outage(5 * HOUR)
+      .outage(5 * HOUR_MS)
       .schedule([node()])
   expect(cancelled().schedule(moved).summary).toEqual(['scheduled 0-0'])
   const later = cancelled()
-    .outage(2 * DAY)
+    .outage(2 * DAY_MS)
     .schedule([node()])
     .schedule([node()])
     .schedule(moved)
@@ -84,22 +86,22 @@ test('a node that cannot be read was not dropped', () => {
 })
 
 test('a wandering start time makes no revision, and a new one does', () => {
-  const league = new League().schedule([node({ scheduledAt: START + HOUR })])
+  const league = new League().schedule([node({ scheduledAt: START + HOUR_MS })])
   for (const seconds of [1, -20, 200])
-    league.schedule([node({ scheduledAt: START + HOUR + seconds * 1000 })])
+    league.schedule([node({ scheduledAt: START + HOUR_MS + seconds * 1000 })])
   expect(seqOf(league)).toBe(1)
   expect(
-    league.schedule([node({ scheduledAt: START + 2 * HOUR })]).match
+    league.schedule([node({ scheduledAt: START + 2 * HOUR_MS })]).match
       .scheduledAt,
-  ).toBe(START + 2 * HOUR)
+  ).toBe(START + 2 * HOUR_MS)
 })
 
 test('a finished match takes no notice of its dates, or of an older reply', () => {
   const done = (scheduledAt: number) =>
     playedNode({ 1: A, 2: A }, { isCompleted: true, scheduledAt })
-  const league = new League().schedule([done(START - DAY)])
+  const league = new League().schedule([done(START - DAY_MS)])
   league
-    .schedule([done(START - 2 * DAY)])
+    .schedule([done(START - 2 * DAY_MS)])
     .schedule([playedNode({ 1: A })])
     .schedule([node()])
   expect([seqOf(league), league.summary]).toEqual([1, ['finished 2-0']])
@@ -109,7 +111,7 @@ test('a match first seen finished has its winners, and learns its sides from the
   const league = new League().schedule([
     playedNode(
       { 1: A, 2: B, 3: B },
-      { isCompleted: true, scheduledAt: START - 3 * DAY },
+      { isCompleted: true, scheduledAt: START - 3 * DAY_MS },
     ),
   ])
   const winners = () =>
@@ -128,7 +130,7 @@ test('a match first seen finished has its winners, and learns its sides from the
   })
   expect([league.summary, league.match.scheduledAt]).toEqual([
     ['finished 1-2'],
-    START - 3 * DAY,
+    START - 3 * DAY_MS,
   ])
 })
 
@@ -136,7 +138,7 @@ test('history goes back 14 days, or to the start of the featured event', () => {
   const nodes = [3, 20, 400].map((days) =>
     playedNode(
       { [days]: A },
-      { nodeId: String(days), bestOf: 1, scheduledAt: START - days * DAY },
+      { nodeId: String(days), bestOf: 1, scheduledAt: START - days * DAY_MS },
     ),
   )
   expect(new League().schedule(nodes).summary).toHaveLength(1)
@@ -148,7 +150,7 @@ test('history goes back 14 days, or to the start of the featured event', () => {
 })
 
 test('the old bracket of a reused league id makes no match and adopts none', () => {
-  const lastYear = { scheduledAt: START - 365 * DAY, bestOf: 5 as const }
+  const lastYear = { scheduledAt: START - 365 * DAY_MS, bestOf: 5 as const }
   const old = [
     node(lastYear),
     playedNode({ 1: A }, { ...lastYear, nodeId: '2' }),
@@ -163,7 +165,7 @@ test('the old bracket of a reused league id makes no match and adopts none', () 
 
 test('a node that was left half played days ago is not live', () => {
   const league = new League().schedule([
-    playedNode({ 1: A }, { scheduledAt: START - 2 * DAY }),
+    playedNode({ 1: A }, { scheduledAt: START - 2 * DAY_MS }),
   ])
   expect(league.summary).toEqual(['finished 1-0'])
 })
@@ -171,7 +173,7 @@ test('a node that was left half played days ago is not live', () => {
 test('a match known only from the schedule closes in silence, and goes on with its next result', () => {
   const league = new League()
     .schedule([playedNode({ 1: A })])
-    .pollFor(90 * MINUTE)
+    .pollFor(90 * MINUTE_MS)
     .schedule([playedNode({ 1: A })])
   expect(league.summary).toEqual(['finished 1-0'])
   expect(league.schedule([playedNode({ 1: A, 2: B })]).summary).toEqual([
@@ -203,7 +205,7 @@ test('a late node adopts a finished match by its games', () => {
   const league = new League()
     .play(1, 'radiant')
     .play(2, 'radiant', { wins: [1, 0] })
-    .outage(6 * HOUR)
+    .outage(6 * HOUR_MS)
   league.schedule([playedNode({ 1: A, 2: A }, { isCompleted: true })])
   expect(league.match).toMatchObject({ stage: 'Group A', scoreA: 2 })
 })
@@ -211,13 +213,13 @@ test('a late node adopts a finished match by its games', () => {
 test("the teams' earlier and later series adopt nothing", () => {
   const earlier = playedNode(
     { 1: A, 2: A },
-    { isCompleted: true, scheduledAt: START - 3 * HOUR },
+    { isCompleted: true, scheduledAt: START - 3 * HOUR_MS },
   )
   expect(new League().poll(frame(9)).schedule([earlier]).summary).toEqual([
     'live 0-0',
     'finished 2-0',
   ])
-  const later = node({ scheduledAt: START + 3 * HOUR })
+  const later = node({ scheduledAt: START + 3 * HOUR_MS })
   expect(
     new League().play(9, 'dire', { bestOf: 1 }).schedule([later]).summary,
   ).toEqual(['finished 0-1', 'scheduled 0-0'])

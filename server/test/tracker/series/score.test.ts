@@ -1,14 +1,7 @@
 import { killsOf, sideOfTeam } from '@lmt/core/game/sides'
+import { HOUR_MS } from '@lmt/core/time'
 import { expect, test } from 'vitest'
-import {
-  A,
-  B,
-  frame,
-  HOUR,
-  League,
-  node,
-  playedNode,
-} from '../../support/league'
+import { A, B, frame, League, node, playedNode } from '../../support/league'
 
 test('case 1: a team that wins as Dire and then as Radiant leads 2-0', () => {
   const league = new League().schedule([node()])
@@ -47,7 +40,7 @@ test('case 6: a game missed in an outage counts, and has no stats', () => {
   const league = new League()
     .schedule([node()])
     .play(1, 'radiant')
-    .outage(2 * HOUR)
+    .outage(2 * HOUR_MS)
   league.poll(frame(3, { wins: [1, 1], clock: 300 }))
   expect(league.summary).toEqual(['live 1-1'])
   expect(league.numbers).toEqual(['1:1', '3:3'])
