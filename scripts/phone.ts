@@ -1,4 +1,4 @@
-// Starts the backend and Expo's dev server on the local network, with the app pointed at the backend.
+// Serves what a phone on the same Wi-Fi needs: the backend, and an Expo dev server that knows its address.
 import { once } from 'node:events'
 import { networkInterfaces } from 'node:os'
 import { startBackend } from '../server/src/backend'

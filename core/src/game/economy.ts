@@ -24,7 +24,7 @@ export const netWorthDiff = (players: Earner[]): number =>
 export const xpDiff = (players: Earner[], clockSec: number): number =>
   Math.round((radiantLead(players, ({ xpm }) => xpm) * clockSec) / 60) + 0
 
-/** The whole minutes that were seen, then the state now, numbered with the minute rounded up. */
+/** The graph so far. Its last point is the present, which stands in for the minute under way. */
 export function graphWithNow(
   { graph, players }: Pick<GameDetail, 'graph' | 'players'>,
   clockSec: number,

@@ -3,7 +3,7 @@ import type { Db } from './database'
 
 export const REWIND_DAYS = 14
 /** Twitch allows its data to be kept for 24 hours. */
-const CASTS_KEPT_MS = 23 * HOUR_MS
+export const CASTS_KEPT_MS = 23 * HOUR_MS
 /** About 25,000 rows, so that a long pause's arrears never hold up the next poll. */
 const MATCHES_AT_ONCE = 10
 

@@ -78,3 +78,11 @@ test("a user and password in the relay's URL are sent as basic auth", async () =
   await webhookRelay(relay.url.replace('//', '//lmt:pw@'))(CALL)
   expect(authorization).toBe(`Basic ${btoa('lmt:pw')}`)
 })
+
+test('an oversized 2xx means taken, and is not read', async () => {
+  const invalidTokens = ['t1', 'a'.repeat(9_000_000)]
+  const relay = await relayThat((reply) =>
+    reply.end(JSON.stringify({ invalidTokens })),
+  )
+  expect(await webhookRelay(relay.url)(CALL)).toHaveLength(0)
+})

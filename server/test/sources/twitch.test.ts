@@ -1,8 +1,8 @@
-import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { text } from 'node:stream/consumers'
 import { expect, onTestFinished, test } from 'vitest'
 import { createTwitchSource } from '../../src/sources/twitch'
+import { listenOnLoopback } from '../support/loopback'
 
 const live = (login, fields = {}) => ({
   user_id: `id_${login}`,
@@ -35,9 +35,8 @@ async function startTwitch(routes) {
     )
     response.writeHead(status, headers).end(JSON.stringify(body))
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const { url } = await listenOnLoopback(server)
   onTestFinished(() => void server.close())
-  const url = `http://127.0.0.1:${server.address().port}`
   const source = createTwitchSource({
     TWITCH_CLIENT_ID: 'client',
     TWITCH_CLIENT_SECRET: 'hush',
@@ -152,4 +151,11 @@ test('an odd stream costs only itself, and a login is never an option or a path'
   expect(await streams()).toMatchObject([
     { channel: 'odd', title: '', language: 'other', viewers: 0 },
   ])
+})
+
+test('an oversized reply is refused', async () => {
+  const { sweep } = await startTwitch({
+    streams: () => page([live('a', { title: 'a'.repeat(5_000_000) })]),
+  })
+  await expect(sweep()).rejects.toThrow('Twitch sent more than 4 MB')
 })

@@ -1,11 +1,10 @@
-import { once } from 'node:events'
 import { copyFile, mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { packagePath } from '../../src/paths'
 import { sampleFile } from '../../src/streams/demo/sample'
+import { listenOnLoopback } from './loopback'
 
 /**
  * An HLS server on loopback that loops the demo's sample behind addresses that can expire, and a
@@ -37,8 +36,7 @@ export async function startCastOrigin(channels: string[]) {
     requests.push(`${channel}/${path}`)
     response.writeHead(body === null ? 404 : 200).end(body)
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`
+  const { url } = await listenOnLoopback(server)
 
   const offer = (offered: string[]) =>
     writeFile(

@@ -1,11 +1,11 @@
 import { once } from 'node:events'
-import { createServer, type AddressInfo } from 'node:net'
+import { createServer } from 'node:net'
+import { listenOnLoopback } from './loopback'
 
 /** For programs that cannot be told to take any free port. */
 export async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1')
-  await once(server, 'listening')
-  const { port } = server.address() as AddressInfo
+  const server = createServer()
+  const { port } = await listenOnLoopback(server)
   await once(server.close(), 'close')
   return port
 }

@@ -1,8 +1,8 @@
 import { once } from 'node:events'
 import { createServer, type ServerResponse } from 'node:http'
-import type { AddressInfo } from 'node:net'
 import { json } from 'node:stream/consumers'
 import type { RelayCall } from '../../src/alerts/relays/relay'
+import { listenOnLoopback } from './loopback'
 
 type Answer = (reply: ServerResponse, call: RelayCall) => unknown
 
@@ -17,13 +17,10 @@ export async function startPushRelay(...answers: Answer[]) {
     calls.push(call)
     await (answers.shift() ?? take)(reply, call)
   })
-  const listen = (port: number) =>
-    once(server.listen(port, '127.0.0.1'), 'listening')
-  await listen(0)
-  const { port } = server.address() as AddressInfo
+  const { port, url } = await listenOnLoopback(server)
 
   return {
-    url: `http://127.0.0.1:${port}/push`,
+    url: `${url}/push`,
     server,
     answers,
     calls,
@@ -36,7 +33,7 @@ export async function startPushRelay(...answers: Answer[]) {
       server.closeAllConnections()
       await once(server.close(), 'close')
     },
-    restart: () => listen(port),
+    restart: () => listenOnLoopback(server, port),
   }
 }
 

@@ -1,12 +1,14 @@
 import http, { type IncomingMessage } from 'node:http'
 import https from 'node:https'
-import { json } from 'node:stream/consumers'
-import clamp from 'lodash/clamp'
 import { z } from 'zod'
+import { MEGABYTE, readTextAtMost } from '../../runtime/readAtMost'
+import { retryAfterMs } from '../../runtime/retryAfter'
 import { NotTakenError, type Relay } from './relay'
 
 const TIMEOUT_MS = 10_000
 const LONGEST_RETRY_AFTER_MS = 60_000
+/** Twice what a whole batch of the longest tokens takes. */
+const LARGEST_REPLY_BYTES = 8 * MEGABYTE
 const BUSY_STATUSES = [429, 503]
 
 const replySchema = z
@@ -17,13 +19,18 @@ const replySchema = z
 export function webhookRelay(url: string, timeoutMs = TIMEOUT_MS): Relay {
   return async (call) => {
     const reply = await post(new URL(url), JSON.stringify(call), timeoutMs)
-    const body = await json(reply).catch(() => null)
+    const body = await readTextAtMost(reply, LARGEST_REPLY_BYTES)
+      .then((text) => JSON.parse(text ?? 'null'))
+      .catch(() => null)
     const status = reply.statusCode!
     if (status < 300) return replySchema.parse(body).invalidTokens
 
     const reason = `The push relay answered ${status}`
     throw BUSY_STATUSES.includes(status)
-      ? new NotTakenError(reason, retryAfterMs(reply))
+      ? new NotTakenError(
+          reason,
+          retryAfterMs(reply.headers['retry-after'], LONGEST_RETRY_AFTER_MS),
+        )
       : new Error(reason)
   }
 }
@@ -63,13 +70,4 @@ function post(
       })
       .end(body)
   })
-}
-
-/** Retry-After is a number of seconds or a date. */
-function retryAfterMs({ headers }: IncomingMessage): number {
-  const value = headers['retry-after'] ?? ''
-  const waitMs = /^\d+$/.test(value)
-    ? Number(value) * 1000
-    : Date.parse(value) - Date.now()
-  return clamp(waitMs || 0, 0, LONGEST_RETRY_AFTER_MS)
 }

@@ -20,7 +20,7 @@ import {
 const gameQuery = z.object({
   at: wholeNumber('seconds', 9)
     .optional()
-    .describe('Gives the last revision whose game clock is at most this'),
+    .describe('Rewinds the game to this second of its clock'),
 })
 
 const encodeView = ({ series, header, detail }: Game): Encoded =>

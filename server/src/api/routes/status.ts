@@ -21,7 +21,7 @@ export const statusRoutes: FastifyPluginAsyncZod<Foundation> = async (
     '/health',
     {
       schema: {
-        summary: "200 once the backend can serve, with each source's state",
+        summary: 'Whether the backend is up, and how each source is doing',
         response: { 200: healthSchema },
       },
     },

@@ -15,8 +15,14 @@ export async function downloadLogo(
   for (let redirects = 0; redirects <= MOST_REDIRECTS; redirects++) {
     if (!isLogoHost(url, settings))
       throw new Error("it is not on one of Valve's hosts")
-    const response = await fetch(url, { redirect: 'manual', signal })
-    if (response.ok && response.body) {
+    const response = await fetch(url, { redirect: 'manual', signal }).catch(
+      (error: Error) => {
+        throw signal.aborted
+          ? error
+          : new Error('its host could not be reached')
+      },
+    )
+    if (response.ok) {
       const bytes = await readAtMost(response.body, MOST_BYTES)
       if (!bytes) throw new Error(`it is over ${MOST_BYTES} bytes`)
       return bytes

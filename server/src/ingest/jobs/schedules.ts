@@ -49,7 +49,11 @@ export function schedulesJob({ source, store, pollMs }: JobOptions): Job {
     retry: 1,
     async fetch(tracker, now) {
       const periods = periodsOf(tracker, now)
-      for (const id of askedAt.keys()) if (!periods.has(id)) askedAt.delete(id)
+      for (const id of askedAt.keys()) {
+        if (periods.has(id)) continue
+        askedAt.delete(id)
+        suspects.delete(id)
+      }
       const dueAt = (id: string): number =>
         (askedAt.get(id) ?? 0) +
         (suspects.has(id) ? BUSY_POLLS : (periods.get(id) as number)) * pollMs

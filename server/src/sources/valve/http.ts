@@ -1,4 +1,6 @@
-const MEGABYTE = 1024 * 1024
+import { MEGABYTE, readTextAtMost } from '../../runtime/readAtMost'
+import { retryAfterMs } from '../../runtime/retryAfter'
+
 /** The largest real reply, the league list, is about 2 MB. */
 const LARGEST_REPLY_BYTES = 32 * MEGABYTE
 const LONGEST_PAUSE_POLLS = 120
@@ -11,20 +13,14 @@ export interface HostOptions {
   pollMs: number
 }
 
-async function textOf(response: Response): Promise<string> {
-  const chunks: Uint8Array[] = []
-  let bytes = 0
-  for await (const chunk of response.body ?? []) {
-    bytes += chunk.length
-    if (bytes > LARGEST_REPLY_BYTES)
-      throw new Refusal(`sent more than ${LARGEST_REPLY_BYTES / MEGABYTE} MB`)
-    chunks.push(chunk)
-  }
-  return new TextDecoder().decode(Buffer.concat(chunks))
-}
-
 /** A failure in our own words. */
 class Refusal extends Error {}
+
+async function textOf({ body }: Response): Promise<string> {
+  const text = await readTextAtMost(body, LARGEST_REPLY_BYTES)
+  if (text !== null) return text
+  throw new Refusal(`sent more than ${LARGEST_REPLY_BYTES / MEGABYTE} MB`)
+}
 
 function reasonFor(error: Error): string {
   if (error instanceof Refusal) return error.message
@@ -82,9 +78,9 @@ export class Host {
     if (key !== undefined && (status === 401 || status === 403))
       return new Refusal(`rejected STEAM_API_KEY (HTTP ${status})`)
     if (status !== 429) return new Refusal(`answered HTTP ${status}`)
-    const askedMs = Number(headers.get('Retry-After')) * 1000 || 0
     this.pausedUntil =
-      Date.now() + Math.min(askedMs, LONGEST_PAUSE_POLLS * pollMs)
+      Date.now() +
+      retryAfterMs(headers.get('Retry-After'), LONGEST_PAUSE_POLLS * pollMs)
     return new Refusal('is rate limited (HTTP 429)')
   }
 }

@@ -4,6 +4,7 @@ import type { Series } from '@lmt/core/model/series'
 import type { Context, OnAir } from '../../runtime/context'
 import { repeat } from '../../runtime/repeat'
 import type { LiveStream, StreamSource } from '../../sources/streamSource'
+import { CASTS_KEPT_MS } from '../../store/prune'
 import { listCasts, listedChannels } from './listing'
 
 export interface Detection {
@@ -26,15 +27,19 @@ export async function detectCasts(
 ): Promise<void> {
   const periodMs = settings.SOURCE_POLL_MS
   let streams: LiveStream[] | null = source ? null : []
+  let sweptAt = Date.now()
 
   async function sweep(): Promise<void> {
     if (!source) return
     const listed = [...listedChannels(onAir.casts())]
     streams = await source.liveStreams(listed, signal)
+    sweptAt = Date.now()
     health.succeeded(name)
   }
 
   async function list(): Promise<void> {
+    // A failed sweep drops no cast, but a source that stays down must not pin its last list for good.
+    if (Date.now() - sweptAt > CASTS_KEPT_MS) streams = []
     const matches = matchesWithCasts(onAir)
     const before = onAir.casts()
     // Until a sweep succeeds, the stored casts are the best that is known.

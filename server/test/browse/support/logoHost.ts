@@ -1,6 +1,6 @@
-import { once } from 'node:events'
 import { createServer } from 'node:http'
 import sharp from 'sharp'
+import { listenOnLoopback } from '../../support/loopback'
 
 export const picture = (width, height) =>
   sharp({ create: { width, height, channels: 4, background: '#a172f8' } })
@@ -17,8 +17,7 @@ export async function startLogoHost() {
     if (Buffer.isBuffer(file.reply)) response.end(file.reply)
     else file.reply(response)
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
-  const url = `http://127.0.0.1:${server.address().port}`
+  const { url } = await listenOnLoopback(server)
   return {
     url,
     serve: (reply) => `${url}/${files.push({ reply, hits: 0 }) - 1}`,

@@ -1,9 +1,9 @@
-import { once } from 'node:events'
 import { createServer, type RequestListener } from 'node:http'
-import type { AddressInfo } from 'node:net'
 import { inspect } from 'node:util'
+import { HOUR_MS } from '@lmt/core/time'
 import { expect, onTestFinished, test } from 'vitest'
 import { Host } from '../../../src/sources/valve/http'
+import { listenOnLoopback } from '../../support/loopback'
 
 const KEY = 'SECRET0123'
 const ROUTE = 'IDOTA2Match_570/GetLiveLeagueGames/v1'
@@ -13,10 +13,9 @@ async function hostOf(answer: RequestListener, timeoutMs = 30_000) {
   const server = createServer((request, response) => {
     urls.push(request.url!)
     answer(request, response)
-  }).listen(0, '127.0.0.1')
-  await once(server, 'listening')
+  })
+  const { url: baseUrl } = await listenOnLoopback(server)
   onTestFinished(() => server.close().closeAllConnections())
-  const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`
   return {
     urls,
     host: new Host({ baseUrl, key: KEY, timeoutMs, pollMs: 5000 }),
@@ -59,14 +58,20 @@ test.each<[string, RequestListener, number?]>([
   },
 )
 
-test('after a 429, nothing is asked until Retry-After has passed', async () => {
-  const { host, urls } = await hostOf((_, response) =>
-    response.writeHead(429, { 'Retry-After': '300' }).end(),
-  )
-  await expect(host.get(ROUTE)).rejects.toThrow('rate limited')
-  await expect(host.get(ROUTE)).rejects.toThrow('rate limited')
-  expect(urls).toHaveLength(1)
-})
+test.each([
+  ['in seconds', '300'],
+  ['as a date', new Date(Date.now() + HOUR_MS).toUTCString()],
+])(
+  'after a 429, nothing is asked until a Retry-After %s has passed',
+  async (_form, after) => {
+    const { host, urls } = await hostOf((_, response) =>
+      response.writeHead(429, { 'Retry-After': after }).end(),
+    )
+    await expect(host.get(ROUTE)).rejects.toThrow('rate limited')
+    await expect(host.get(ROUTE)).rejects.toThrow('rate limited')
+    expect(urls).toHaveLength(1)
+  },
+)
 
 test('calls under way can be abandoned', async () => {
   const { host } = await hostOf(() => host.abandonCalls())
