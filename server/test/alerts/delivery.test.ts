@@ -2,8 +2,8 @@ import type { MatchView } from '@lmt/core/api/matches'
 import { LOCAL_PUSH_TOKEN } from '@lmt/core/model/follow'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { startTestBackend } from '../support/backend'
+import { describeOnBothOnDisk } from '../support/databases'
 import { status } from '../support/pushRelay'
-import { onBothDatabases } from './support/databases'
 import { fanOf } from './support/fans'
 import { eventually, startStandIn } from './support/standIn'
 
@@ -21,7 +21,7 @@ async function newFollower(
   return fan
 }
 
-onBothDatabases((newDatabase, isShared) => {
+describeOnBothOnDisk('delivering alerts', (newDatabase, isShared) => {
   test('case 25: live, absent, live again, a second sender and a restart make one push', async () => {
     const { source, match, relay, backend, addBackend } = await startStandIn(
       await newDatabase(),

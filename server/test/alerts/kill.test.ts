@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest'
 import { spawnBackend } from '../support/backendProcess'
-import { onBothDatabases } from './support/databases'
+import { describeOnBothOnDisk } from '../support/databases'
 import { addFollowers } from './support/fans'
 import { eventually, startStandIn } from './support/standIn'
 
@@ -8,7 +8,7 @@ const FOLLOWERS = 25_000
 /** Four calls of 1,000 can be under way. */
 const MOST_LOST_TO_A_KILL = 4000
 
-onBothDatabases((newDatabase) => {
+describeOnBothOnDisk('a killed sender', (newDatabase) => {
   test(
     'kill -9 at each step of a call to the relay repeats no push',
     { timeout: 300_000 },

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest'
 import { pruneAlerts } from '../../src/alerts/prune'
-import { onBothDatabases } from './support/databases'
+import { describeOnBothOnDisk } from '../support/databases'
 import { MATCH, useOutbox } from './support/outbox'
 
 const DAY_MINUTES = 24 * 60
 const minutesAgo = (minutes: number) => new Date(Date.now() - minutes * 60_000)
 
-onBothDatabases((newDatabase) => {
+describeOnBothOnDisk('pruning alerts', (newDatabase) => {
   const { db, addFollowers, goLive, send } = useOutbox(newDatabase)
   const prune = () => pruneAlerts(db(), new AbortController().signal)
 

@@ -5,10 +5,10 @@ import { withAlertTables } from '../../src/alerts/tables'
 import { createLog } from '../../src/runtime/log'
 import { createScriptedSource } from '../../src/sources/scripted'
 import { startTestBackend, testSettings } from '../support/backend'
-import { onBothDatabases } from './support/databases'
+import { describeOnBothOnDisk } from '../support/databases'
 import { fanOf, SETTINGS } from './support/fans'
 
-onBothDatabases((newDatabase) => {
+describeOnBothOnDisk('the install routes', (newDatabase) => {
   let backend: Awaited<ReturnType<typeof startTestBackend>>
   const logLines: string[] = []
   const newFan = () => fanOf(backend.url)

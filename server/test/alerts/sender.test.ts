@@ -1,10 +1,10 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { NotTakenError, type Relay } from '../../src/alerts/relays/relay'
-import { onBothDatabases } from './support/databases'
+import { describeOnBothOnDisk } from '../support/databases'
 import { MATCH, useOutbox } from './support/outbox'
 
-onBothDatabases((newDatabase) => {
+describeOnBothOnDisk('the sender', (newDatabase) => {
   const { db, reset, take, calls, pushed, addFollowers, goLive, send } =
     useOutbox(newDatabase)
 

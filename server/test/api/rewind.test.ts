@@ -6,7 +6,7 @@ import { gameView } from '@lmt/core/views/game'
 import fc from 'fast-check'
 import { beforeAll, expect, it } from 'vitest'
 import { currentGame } from '../../src/store/games'
-import { describeOnBoth } from '../store/databases'
+import { describeOnBoth } from '../support/databases'
 import { Story } from '../store/story'
 import { serveStore, type Served } from './serve'
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@lmt/core/time'
 import { expect, test } from 'vitest'
-import { onBothDatabases } from './support/onBothDatabases'
+import { describeShelf } from './support/describeShelf'
 import { idOf, league, series, team } from './support/rows'
 
 const JUNE_12 = Date.parse('2026-06-12T02:00Z')
@@ -46,7 +46,7 @@ const contents = {
 const ids = (matches) => matches.map(({ id }) => id)
 const times = (matches) => matches.map(({ scheduledAt }) => scheduledAt)
 
-onBothDatabases(contents, (shelf) => {
+describeShelf('lists', contents, (shelf) => {
   async function allPages(query) {
     const pages = [await shelf.json('/matches', query)]
     while (pages.at(-1).next)

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@lmt/core/time'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { onBothDatabases } from './support/onBothDatabases'
+import { describeShelf } from './support/describeShelf'
 import { league, series, team } from './support/rows'
 
 const daysAgo = (days) => Date.now() - days * DAY_MS
@@ -54,7 +54,7 @@ const contents = {
   ],
 }
 
-onBothDatabases(contents, (shelf) => {
+describeShelf('search', contents, (shelf) => {
   const find = (q) => shelf.json('/search', { q })
   const names = async (q, group = 'teams') =>
     (await find(q))[group].map(({ name }) => name)

@@ -1,6 +1,6 @@
 import type { MatchPage } from '@lmt/core/api/matches'
 import { describe, expect, it, onTestFinished } from 'vitest'
-import { describeWithPostgres } from '../store/databases'
+import { describeWithPostgres } from '../support/databases'
 import { describeWithFeeds, startFeedPlayer } from '../support/feeds'
 import { isLeader, startGroup } from '../support/group'
 import type { Postgres } from '../support/postgres'

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { expect, it, onTestFinished } from 'vitest'
-import { describeOnBoth } from '../store/databases'
+import { describeOnBoth } from '../support/databases'
 import { Story } from '../store/story'
 import { openTestContext } from '../support/backend'
 

@@ -4,7 +4,7 @@ import { beforeAll, expect, it } from 'vitest'
 import { readMatches } from '../../src/store/readMatches'
 import { Store } from '../../src/store/store'
 import { openTestContext } from '../support/backend'
-import { describeOnBoth } from './databases'
+import { describeOnBoth } from '../support/databases'
 import { Story } from './story'
 
 const TEAM = {
