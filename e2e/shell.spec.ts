@@ -56,3 +56,22 @@ test('a real game is listed', async ({ page, feedPlayer }) => {
   await site.open()
   await expect(page.getByText('Team Liquid').first()).toBeVisible()
 })
+
+test('on a phone with a home bar, a list reaches down to the tab bar', async ({
+  page,
+  context,
+  standIn,
+}) => {
+  const devtools = await context.newCDPSession(page)
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { top: 47, bottom: 34 },
+  })
+  await (await standIn()).open()
+  const title = page.getByRole('heading', { name: 'Live' })
+  await expect
+    .poll(async () => (await title.boundingBox())!.y)
+    .toBeGreaterThan(47)
+  const list = (await page.getByTestId('live-list').boundingBox())!
+  const tabs = (await page.getByRole('tablist').boundingBox())!
+  expect(tabs.y - (list.y + list.height)).toBeLessThanOrEqual(1)
+})

@@ -78,6 +78,7 @@ export function LiveScreen(): ReactNode {
       updatedAt={query.dataUpdatedAt}
     >
       <FlatList
+        testID='live-list'
         data={rows}
         keyExtractor={(row) => (row === FOLD ? FOLD : row.series.id)}
         renderItem={({ item }) =>

@@ -1,5 +1,6 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -7,6 +8,9 @@ import { OfflineBar } from '../../generic/OfflineBar'
 import { IconButton } from '../IconButton'
 import { Text } from '../Text'
 import { styles } from './styles'
+
+/** A tab bar already keeps clear of the home bar. */
+const ABOVE_TAB_BAR = ['top', 'left', 'right'] as const
 
 interface Props {
   title: string
@@ -33,8 +37,12 @@ export function Screen({
 }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView
+      edges={hasTabBar ? ABOVE_TAB_BAR : undefined}
+      style={styles.screen}
+    >
       <View
         style={[
           styles.bar,
