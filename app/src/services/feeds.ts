@@ -36,13 +36,14 @@ async function poll<T>(
   path: string,
   params: Params,
 ): Promise<T> {
+  const askedAt = Date.now()
   // The default Accept header is 30 bytes longer, on every poll.
   const { data, headers } = await api.get<ArrayBuffer>(path, {
     params,
     responseType: 'arraybuffer',
     headers: { Accept: '*/*' },
   })
-  noteServerDate(headers.date)
+  noteServerDate(headers.date, askedAt)
   return decodeMessage(shape, new Uint8Array(data))
 }
 
