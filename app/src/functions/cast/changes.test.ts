@@ -96,3 +96,23 @@ test('whatever happens, the delay stays between none and 15 minutes', () => {
     { seed: 1 },
   )
 })
+
+test.each([
+  ['before', [to.pause, to.suspend]],
+  ['after', [to.suspend, to.pause]],
+])(
+  'a video that the phone pauses just %s the app leaves plays on its return',
+  (_, [first, second]) => {
+    const back = after([10, first], [10.1, second], [60, to.wake])
+    expect(back).toMatchObject({ playback: 'connecting', pausedAt: null })
+    expect(castDelay(back.sync, at(61))).toEqual({
+      delayMs: 30_000,
+      frozenAt: null,
+    })
+  },
+)
+
+test('a video that the fan paused stays paused on their return', () => {
+  const back = after([10, to.pause], [12, to.suspend], [60, to.wake])
+  expect(back.pausedAt).toBe(at(10))
+})

@@ -8,7 +8,15 @@ import {
   type Session,
   type Size,
 } from './session'
-import { castDelay, freeze, isHeld, syncAt, thaw, withDelay } from './sync'
+import {
+  BLINK_MS,
+  castDelay,
+  freeze,
+  isHeld,
+  syncAt,
+  thaw,
+  withDelay,
+} from './sync'
 
 export type Change = (session: Session, now: number) => Session
 
@@ -87,10 +95,12 @@ export const end =
     pausedAt: null,
   })
 
-export const suspend: Change = (session, now) =>
-  session.mode === 'watch' && !isOver(session)
-    ? enter(session, 'suspended', now)
-    : session
+/** A phone pauses video itself as the app leaves, just before or after this. That is not the fan's pause. */
+export const suspend: Change = (session, now) => {
+  if (session.mode !== 'watch' || isOver(session)) return session
+  const isPhonesPause = now - (session.pausedAt ?? 0) < BLINK_MS
+  return enter(isPhonesPause ? resume(session, now) : session, 'suspended', now)
+}
 
 export const wake: Change = (session, now) =>
   session.playback === 'suspended' && !session.pausedAt
@@ -98,7 +108,7 @@ export const wake: Change = (session, now) =>
     : session
 
 export const pause: Change = (session, now) =>
-  session.pausedAt || isOver(session)
+  session.pausedAt || isOver(session) || session.playback === 'suspended'
     ? session
     : { ...session, pausedAt: now, sync: freeze(session.sync, 'lagMs', now) }
 

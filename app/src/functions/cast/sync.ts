@@ -18,8 +18,8 @@ export interface CastDelay {
 }
 
 export const NUDGE_MS = 5000
-/** A player pauses for about this long as its cast ends, which sets no delay. */
-const BLINK_MS = 500
+/** A player pauses for about this long as its cast ends or its app leaves, which sets no delay. */
+export const BLINK_MS = 500
 
 export const syncAt = (offsetMs: number): Sync => ({
   offsetMs,
