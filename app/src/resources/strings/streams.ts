@@ -1,5 +1,5 @@
 export const en = {
-  empty: 'No casts found for this match. They show here as they go live.',
+  empty: 'No casts of this match are on air.',
   fromLeague: 'Also from this league',
   fromLeagueNote: 'These may be showing another match.',
   viewers: '{{viewers}} viewers',
@@ -69,8 +69,7 @@ export const en = {
 }
 
 export const pt: typeof en = {
-  empty:
-    'Nenhuma transmissão desta partida. Elas aparecem aqui quando começam.',
+  empty: 'Nenhuma transmissão desta partida está no ar.',
   fromLeague: 'Também desta liga',
   fromLeagueNote: 'Podem estar mostrando outra partida.',
   viewers: '{{viewers}} assistindo',
