@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from './support/fixtures'
 import { openTab, rows, watchRequests } from './support/matchScreen'
+import { setInBackground } from './support/player'
 
 const OFFLINE_BAR = /^Offline — last updated \d\d?:\d\d/
 const NETWORK_ERROR = /ERR_INTERNET_DISCONNECTED|ERR_FAILED|ERR_CONNECTION/
@@ -23,18 +24,6 @@ async function pass(page: Page, seconds: number) {
     .off('requestfinished', ended)
     .off('requestfailed', ended)
 }
-
-const setHidden = (page: Page, hidden: boolean) =>
-  page.evaluate(
-    (state) => {
-      Object.defineProperty(document, 'visibilityState', {
-        value: state,
-        configurable: true,
-      })
-      document.dispatchEvent(new Event('visibilitychange'))
-    },
-    hidden ? 'hidden' : 'visible',
-  )
 
 test('acceptance check 9: offline shows the last update and disables Watch', async ({
   page,
@@ -82,6 +71,51 @@ test('a cold start with no backend shows what was cached, then resumes', async (
 
   game.setKills({ radiant: 21, dire: 22 })
   await page.unrouteAll()
+  await expect(page.getByLabel('Kills 21 to 22')).toBeVisible()
+})
+
+test('dropped polls are not "offline" while the backend answers, and are not retried in a loop', async ({
+  page,
+  source,
+  standIn,
+  allowError,
+}) => {
+  allowError(NETWORK_ERROR)
+  source.addMatch().startGame()
+  await page.clock.install()
+  await (await standIn()).openMatch()
+  await expect(rows(page)).toHaveCount(10)
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      if (document.querySelector('[role=alert]')) document.title = 'alerted'
+    }).observe(document.body, { childList: true, subtree: true }),
+  )
+
+  const requests = watchRequests(page)
+  const startedAt = await page.evaluate(() => Date.now())
+  await page.route('**/feed*', (route) => route.abort())
+  await pass(page, 15)
+  const polls = requests.filter((path) => path.endsWith('/feed'))
+  const ticks = ((await page.evaluate(() => Date.now())) - startedAt) / 5000
+  expect(requests).toContain('/health')
+  expect(polls.length).toBeLessThanOrEqual(2 * Math.ceil(ticks))
+  expect(await page.title()).not.toBe('alerted')
+})
+
+test('a poll that hangs is given up, with the data kept, and the next one goes on', async ({
+  page,
+  source,
+  standIn,
+}) => {
+  const game = source.addMatch().startGame()
+  await (await standIn()).openMatch()
+  await expect(rows(page)).toHaveCount(10)
+  await page.route('**/feed*', () => {}, { times: 1 })
+  await page.waitForEvent('requestfailed')
+  await expect(rows(page)).toHaveCount(10)
+  await expect(page.getByRole('alert')).toHaveCount(0)
+
+  game.setKills({ radiant: 21, dire: 22 })
   await expect(page.getByLabel('Kills 21 to 22')).toBeVisible()
 })
 
@@ -168,12 +202,12 @@ for (const { dataSaver, listSec, matchSec } of [
     await expect(rows(page)).toHaveCount(10)
     await expectEvery(matchSec, `/matches/${id}/feed`)
 
-    await setHidden(page, true)
+    await setInBackground(page, true)
     await pass(page, 1)
     polls()
     await pass(page, 2 * matchSec)
     expect(polls()).toEqual([])
-    await setHidden(page, false)
+    await setInBackground(page, false)
     await expect.poll(polls).toEqual([`/matches/${id}/feed`])
   })
 }

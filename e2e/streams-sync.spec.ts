@@ -1,6 +1,7 @@
 import { formatClock } from '@lmt/core/game/clock'
 import type { Page } from '@playwright/test'
 import { expect, test } from './support/fixtures'
+import { clock, openTab } from './support/matchScreen'
 import { playerOf } from './support/player'
 
 /** A scripted clock gains a second with each delivery, so at this period it keeps real time. */
@@ -10,7 +11,7 @@ const delayChip = (page: Page) => page.getByRole('button', { name: /behind$/ })
 const delaySec = async (page: Page) =>
   parseInt(/\d+/.exec(await delayChip(page).innerText())![0])
 const clockSec = async (page: Page) => {
-  const [minutes, seconds] = (await page.getByRole('timer').innerText()).split(
+  const [minutes, seconds] = (await clock(page).innerText()).split(
     ':',
   )
   return Number(minutes) * 60 + Number(seconds)
@@ -58,9 +59,9 @@ test('case 21: stats held 35 s wait that long for the end, the score and the nex
   await expect(page.getByLabel('Kills 5 to 3')).toBeVisible()
   await expect(nextGame).toBeHidden()
   await expect(player.bar).toContainText(/A\w+ 5 : 3 C/)
-  await page.getByRole('tab', { name: 'Log' }).click()
+  await openTab(page, 'Log')
   await expect(panel).toContainText('Nothing has happened yet')
-  await page.getByRole('tab', { name: 'Graphs' }).click()
+  await openTab(page, 'Graphs')
   await expect(panel).toContainText('+4,500')
 
   await expect(player.bar).not.toContainText('5 : 3', { timeout: 60_000 })

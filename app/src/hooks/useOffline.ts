@@ -1,15 +1,12 @@
 import { onlineManager } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
-import { unreachable } from '../services/connection'
+import { backendReach } from '../services/connection'
 
 const isOnline = (): boolean => onlineManager.isOnline()
+const isLost = (): boolean => backendReach.get() === 'lost'
 
 /** The phone has no network, or the network has no way to the backend. */
 export function useOffline(): boolean {
   const hasNetwork = useSyncExternalStore(onlineManager.subscribe, isOnline)
-  const isUnreachable = useSyncExternalStore(
-    unreachable.subscribe,
-    unreachable.get,
-  )
-  return !hasNetwork || isUnreachable
+  return useSyncExternalStore(backendReach.subscribe, isLost) || !hasNetwork
 }

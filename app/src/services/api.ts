@@ -1,6 +1,6 @@
 import { AxiosError, create, isAxiosError } from 'axios'
 import { backendUrl } from './backendUrl'
-import { unreachable } from './connection'
+import { backendReach } from './connection'
 import { installId } from './installId'
 
 const TIMEOUT_MS = 8000
@@ -14,12 +14,16 @@ api.interceptors.request.use(async (request) => {
 
 api.interceptors.response.use(
   (response) => {
-    unreachable.set(false)
+    backendReach.set('reached')
     return response
   },
   (error: AxiosError) => {
-    if (error.response) unreachable.set(false)
-    else if (error.code === AxiosError.ERR_NETWORK) unreachable.set(true)
+    if (error.response) backendReach.set('reached')
+    else if (
+      error.code === AxiosError.ERR_NETWORK &&
+      backendReach.get() === 'reached'
+    )
+      backendReach.set('doubted')
     throw error
   },
 )

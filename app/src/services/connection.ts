@@ -3,8 +3,10 @@ import { onlineManager } from '@tanstack/react-query'
 import { backendUrl } from './backendUrl'
 import { createSignal } from './signal'
 
-/** Whether the last request found no way to the backend. */
-export const unreachable = createSignal(false)
+/** Mobile data drops single requests, so one failure only raises a doubt, which a probe settles. */
+export const backendReach = createSignal<'reached' | 'doubted' | 'lost'>(
+  'reached',
+)
 
 // Our own polls show whether the backend answers, so the library's probe would only cost data.
 NetInfo.configure({
