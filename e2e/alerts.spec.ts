@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 import { withAlertTables } from '../server/src/alerts/tables'
 import { startPushRelay } from '../server/test/support/pushRelay'
 import { expect, test } from './support/fixtures'
+import { openTab } from './support/matchScreen'
 import type { Site } from './support/site'
 import { swipe } from './support/swipe'
 
@@ -14,8 +15,6 @@ test.use({ permissions: ['notifications'] })
 
 const button = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true })
-const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name }).tap()
 const alertSwitch = (page: Page, name: string) =>
   page.getByRole('switch', { name: `Alerts for ${name}` })
 const banner = (page: Page) => page.getByRole('button', { name: 'Live now' })

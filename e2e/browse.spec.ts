@@ -6,6 +6,7 @@ import {
   UPCOMING,
   watchRequests,
 } from './support/lists'
+import { openTab } from './support/matchScreen'
 import { TABLET } from './support/screens'
 
 const HOUR_MS = 3_600_000
@@ -21,7 +22,7 @@ test('acceptance check 11: a match finished 3 days ago is in Recent, and opens w
   await site.waitForMatch(RECENT)
   await page.clock.install()
   await site.open()
-  await page.getByRole('tab', { name: 'Matches' }).click()
+  await openTab(page, 'Matches')
   await expect(page.getByText('No matches are scheduled yet')).toBeVisible()
   await page.getByRole('radio', { name: 'Recent' }).click()
   await expect(cards(page)).toHaveCount(1)
@@ -236,7 +237,7 @@ test('the featured event has its table, its matches by day and a Follow button',
 
   await cards(page, 'Follow event').click()
   await expect(cards(page, 'Following event')).toBeVisible()
-  await page.getByRole('tab', { name: 'Following' }).click()
+  await openTab(page, 'Following')
   await expect(
     page.getByRole('link', { name: /World Championship/ }),
   ).toBeVisible()

@@ -1,6 +1,7 @@
 import { picture, startLogoHost } from '../server/test/browse/support/logoHost'
 import { expect, test } from './support/fixtures'
 import { cards, UPCOMING, watchRequests } from './support/lists'
+import { openTab } from './support/matchScreen'
 
 test('logos come from the backend, and none is fetched under data saver', async ({
   page,
@@ -15,9 +16,9 @@ test('logos come from the backend, and none is fetched under data saver', async 
   await site.waitForMatch(UPCOMING)
   const logos = watchRequests(page, /logo/)
   async function toggleDataSaver() {
-    await page.getByRole('tab', { name: 'Settings' }).click()
+    await openTab(page, 'Settings')
     await page.getByRole('switch', { name: /Data saver/ }).click()
-    await page.getByRole('tab', { name: 'Matches' }).click()
+    await openTab(page, 'Matches')
   }
 
   await site.open()

@@ -11,9 +11,7 @@ const delayChip = (page: Page) => page.getByRole('button', { name: /behind$/ })
 const delaySec = async (page: Page) =>
   parseInt(/\d+/.exec(await delayChip(page).innerText())![0])
 const clockSec = async (page: Page) => {
-  const [minutes, seconds] = (await clock(page).innerText()).split(
-    ':',
-  )
+  const [minutes, seconds] = (await clock(page).innerText()).split(':')
   return Number(minutes) * 60 + Number(seconds)
 }
 

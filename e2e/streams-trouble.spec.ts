@@ -4,10 +4,12 @@ import {
   type CastOrigin,
 } from '../server/test/support/castOrigin'
 import { expect, test } from './support/fixtures'
+import { openTab } from './support/matchScreen'
 import { playerOf, setInBackground } from './support/player'
 
 const CAST = { user_login: 'caster', title: 'Spirit vs Liquid' }
 const GAME = { game: 8944752572, clock: 600 }
+const NEXT_GAME = 8944819470
 const POLL_MS = 5000
 
 let origin: CastOrigin
@@ -46,7 +48,7 @@ test('case 22: a cast of another pairing is only "Also from this league", and li
     { user_login: 'other', title: 'The International 2026: OG vs Nigma' },
   ])
   await site.openMatch({ team: 'Team Liquid' })
-  await page.getByRole('tab', { name: 'Streams' }).click()
+  await openTab(page, 'Streams')
   await expect(page.getByRole('tabpanel')).toContainText(
     /^caster.*Also from this league.*other/,
   )
@@ -103,9 +105,7 @@ test('expired addresses go unnoticed', async ({ page, feedPlayer }) => {
     .poll(() => origin.requests.filter((path) => path.endsWith('.m4s')).length)
     .toBeGreaterThan(2)
   await player.expectPlaying()
-  expect(
-    player.fetched.filter((path) => /video\.m3u8/.test(path)),
-  ).toHaveLength(1)
+  expect(player.videoLoads()).toBe(1)
 })
 
 test('a failing resolver is said and tried again, while the stats run', async ({
@@ -156,4 +156,27 @@ test('offline, Watch and Listen are disabled, and the cast comes back with the n
   await expect(player.expanded).toContainText('No connection')
   await context.setOffline(false)
   await player.expectPlaying()
+})
+
+test('a cast plays unbroken from one game through the break to the final', async ({
+  page,
+  feedPlayer,
+}) => {
+  const site = await openCastMatch(feedPlayer)
+  const player = playerOf(page)
+  await player.start('Watch', 'caster')
+  await openTab(page, 'Scoreboard')
+
+  const moments = [
+    { ...GAME, clock: 2600, shows: 'Between games' },
+    { game: NEXT_GAME, clock: -600, shows: 'Picking…' },
+    { game: NEXT_GAME, clock: 2900, shows: 'Series 1–1' },
+    { game: NEXT_GAME, clock: 3600, shows: 'Series 1–2' },
+  ]
+  for (const { shows, ...moment } of moments) {
+    site.player.clock(moment)
+    await expect(page.getByText(shows)).toBeVisible()
+    await player.expectPlaying()
+  }
+  expect(player.videoLoads()).toBe(1)
 })

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures'
+import { openTab } from './support/matchScreen'
 import { playerOf } from './support/player'
 import { PHONE, PHONE_LANDSCAPE, TABLET_LANDSCAPE } from './support/screens'
 import { swipe } from './support/swipe'
@@ -16,7 +17,7 @@ test('acceptance check 8: audio goes on in Search with its mini bar, and no vide
   const player = playerOf(page)
   await player.start('Listen to', 'midlane_tv')
   await player.button('Back').click()
-  await page.getByRole('tab', { name: 'Search' }).click()
+  await openTab(page, 'Search')
 
   await expect(page).toHaveURL(/\/find/)
   await player.expectPlaying()
@@ -41,14 +42,14 @@ test('video plays unbroken through a shrink, tabs, rotation, full screen and Sea
   const steps = [
     () => player.press('Shrink the video'),
     () => expect(player.docked).toBeVisible(),
-    () => page.getByRole('tab', { name: 'Map' }).click(),
+    () => openTab(page, 'Map'),
     () => player.button('Expand the video').click(),
     () => page.setViewportSize(PHONE_LANDSCAPE),
     () => page.setViewportSize(PHONE),
     () => player.press('Full screen'),
     () => player.press('Leave full screen'),
     () => player.button('Back').click(),
-    () => page.getByRole('tab', { name: 'Search' }).click(),
+    () => openTab(page, 'Search'),
     () => player.docked.getByRole('button', { name: /midlane_tv/ }).click(),
     () => expect(player.expanded).toBeVisible(),
   ]
@@ -56,9 +57,7 @@ test('video plays unbroken through a shrink, tabs, rotation, full screen and Sea
     await step()
     await player.expectPlaying()
   }
-  expect(
-    player.fetched.filter((path) => /video\.m3u8/.test(path)),
-  ).toHaveLength(1)
+  expect(player.videoLoads()).toBe(1)
 })
 
 test('a drag docks the video, and another brings it back', async ({ page }) => {
@@ -178,7 +177,7 @@ test.describe('on a Russian phone', () => {
   test("the fan's language comes first, and the league's casts last", async ({
     page,
   }) => {
-    await page.getByRole('tab', { name: 'Streams' }).click()
+    await openTab(page, 'Streams')
     await expect(page.getByRole('tabpanel')).toContainText(
       /^roshan_ru.*Русский.*viewers.*644 MB\/h.*72 MB\/h.*midlane_tv.*Also from this league.*studio/,
     )

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test'
+import { openTab } from './matchScreen'
 
 /** The cast player on a page, as a fan reaches it. */
 export function playerOf(page: Page) {
@@ -29,7 +30,7 @@ export function playerOf(page: Page) {
   }
 
   async function choose(how: 'Watch' | 'Listen to', channel: string) {
-    await page.getByRole('tab', { name: 'Streams' }).click()
+    await openTab(page, 'Streams')
     await button(new RegExp(`^${how} ${channel}`)).click()
   }
 
@@ -40,6 +41,9 @@ export function playerOf(page: Page) {
     docked: page.getByRole('group', { name: 'Mini-player' }),
     bar: page.getByRole('group', { name: 'Audio player' }),
     fetched,
+    /** How often the video has been started, which a break in playback adds to. */
+    videoLoads: () =>
+      fetched.filter((path) => path.includes('video.m3u8')).length,
     expectPlaying,
     choose,
     async start(how: 'Watch' | 'Listen to', channel: string) {
