@@ -1,7 +1,7 @@
 // The React Compiler memoises what redraws with every poll. It assumes a pure render,
-// which hooks that read the clock and the player's native objects are not.
+// which the hooks that follow the clock or drive the player do not have.
 const COMPILED =
-  /src[\\/](components[\\/](match|items|ui)|screens[\\/]MatchDetail)[\\/]/
+  /src[\\/](components[\\/](match|items|ui)|screens[\\/]MatchDetail|hooks[\\/]useMatchView)/
 
 module.exports = {
   presets: [

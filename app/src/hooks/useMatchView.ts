@@ -3,7 +3,7 @@ import type { GameDetail } from '@lmt/core/model/game'
 import type { GameHeader, Series } from '@lmt/core/model/series'
 import { useIsFocused } from '@react-navigation/native'
 import { skipToken, type UseQueryResult } from '@tanstack/react-query'
-import { useCallback, useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { Spot } from '../functions/replay'
 import { mayHaveCasts } from '../functions/settled'
 import { trackOf, type Track } from '../functions/track'
@@ -79,7 +79,7 @@ export function useMatchView(matchId: string): MatchView {
     matchId,
     playhead ? (moment?.state ?? null) : edge,
   )
-  const replayTime = moment?.time
+  const isLive = edge?.series.status === 'live'
 
   return {
     feed,
@@ -92,12 +92,9 @@ export function useMatchView(matchId: string): MatchView {
       feed.data && mayHaveCasts(feed.data.tape.head, serverNow())
         ? feed.data.casts.value
         : NO_CASTS,
-    clock: useMemo(
-      () => ({ lagMs: delayMs, frozenAt: replayTime ?? frozenAt }),
-      [delayMs, replayTime, frozenAt],
-    ),
+    clock: { lagMs: delayMs, frozenAt: moment?.time ?? frozenAt },
     isSynced: edgeTime !== Infinity,
-    isLive: edge?.series.status === 'live',
+    isLive,
     isAtEdge: !playhead && gameNumber === newestNumber,
     track:
       edgeHeader && edgeDetail
@@ -108,18 +105,15 @@ export function useMatchView(matchId: string): MatchView {
       setPlayhead(null)
       setPicked(number === newestNumber ? undefined : number)
     },
-    seek: useCallback(
-      (spot, isPlaying = false) => {
-        if (!gameId) return
-        // The next game's start must not pull the fan out of this one.
-        setPicked(gameNumber)
-        setPlayhead({ gameId, spot, isPlaying })
-      },
-      [gameId, gameNumber, setPlayhead],
-    ),
+    seek(spot, isPlaying = false) {
+      if (!gameId) return
+      // The next game's start must not pull the fan out of this one.
+      setPicked(gameNumber)
+      setPlayhead({ gameId, spot, isPlaying })
+    },
     goToEdge() {
       setPlayhead(null)
-      if (edge?.series.status === 'live') setPicked(undefined)
+      if (isLive) setPicked(undefined)
     },
   }
 }

@@ -57,6 +57,20 @@ export function receive(
   return start && extendTape(start, revisions)
 }
 
+let opened: { reel: Reel; states: MatchState[] } | undefined
+
+/** Keeps the last reel that was read: a replay reads the same one many times over. */
+function statesOf(reel: Reel): MatchState[] {
+  if (opened?.reel === reel) return opened.states
+  let state = reel.start
+  const states = [
+    state,
+    ...reel.revisions.map((revision) => (state = fold(state, revision))),
+  ]
+  opened = { reel, states }
+  return states
+}
+
 /** The last state that passes a test which, once it fails, fails for good. Null if none does. */
 export function lastStateWhere(
   tape: Tape,
@@ -64,14 +78,7 @@ export function lastStateWhere(
 ): MatchState | null {
   if (passes(tape.head)) return tape.head
   const reel = findLast(tape.reels, ({ start }) => passes(start))
-  if (!reel) return null
-  let state = reel.start
-  for (const revision of reel.revisions) {
-    const next = fold(state, revision)
-    if (!passes(next)) break
-    state = next
-  }
-  return state
+  return (reel && findLast(statesOf(reel), passes)) ?? null
 }
 
 export const stateAt = (tape: Tape, time: number): MatchState | null =>

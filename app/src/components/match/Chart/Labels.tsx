@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { minuteTicks } from '../../../functions/chart'
 import { useFormat } from '../../../hooks/useFormat'
@@ -13,11 +13,15 @@ const GAP_LABEL_FROM = 56
 
 interface Props {
   plot: Plot
-  gaps: { fromSec: number; toSec: number }[]
+  gaps: { fromSec: number; toSec: number }[] | undefined
   teams: TeamNames | undefined
 }
 
-export function Labels({ plot, gaps, teams }: Props): ReactNode {
+export const Labels = memo(function Labels({
+  plot,
+  gaps,
+  teams,
+}: Props): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
   const { limit, x, y } = plot
@@ -77,7 +81,7 @@ export function Labels({ plot, gaps, teams }: Props): ReactNode {
           </Text>
         </>
       )}
-      {gaps.map(({ fromSec, toSec }) => {
+      {gaps?.map(({ fromSec, toSec }) => {
         const width = x(toSec) - x(fromSec)
         return (
           width >= GAP_LABEL_FROM && (
@@ -102,4 +106,4 @@ export function Labels({ plot, gaps, teams }: Props): ReactNode {
       })}
     </>
   )
-}
+})

@@ -1,11 +1,12 @@
 import { formatClock } from '@lmt/core/game/clock'
 import { SIDES, type Side } from '@lmt/core/model/series'
 import minBy from 'lodash/minBy'
-import { useState, type ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Svg, { Circle, Path } from 'react-native-svg'
 import {
+  axisLimit,
   gapsBetween,
   unbrokenRuns,
   type ChartPoint,
@@ -17,7 +18,7 @@ import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { Curve } from './Curve'
 import { Labels } from './Labels'
-import { plotOf } from './plot'
+import { plotOf, spanOf } from './plot'
 import { HEADING_HEIGHT, styles } from './styles'
 
 const DRAG_FROM = 6
@@ -50,7 +51,12 @@ export function Chart({
     width: width - 2 * PADDING,
     height: height - 2 * GAP - HEADING_HEIGHT,
   }
-  const plot = plotOf(points, size.width, size.height, teams !== undefined)
+  const limit = axisLimit(points)
+  const spanSec = spanOf(points)
+  const plot = useMemo(
+    () => plotOf(limit, spanSec, size.width, size.height, teams !== undefined),
+    [limit, spanSec, size.width, size.height, teams],
+  )
   const runs = unbrokenRuns(points)
   const gaps = gapsBetween(runs)
   const read = points.find(({ minute }) => minute === readMinute)
@@ -175,7 +181,7 @@ export function Chart({
           </Svg>
           <Labels
             plot={plot}
-            gaps={gaps}
+            gaps={gaps.length > 0 ? gaps : undefined}
             teams={teams}
           />
         </View>

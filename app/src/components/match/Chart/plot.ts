@@ -1,4 +1,4 @@
-import { axisLimit, type ChartPoint } from '../../../functions/chart'
+import type { ChartPoint } from '../../../functions/chart'
 
 const MARGIN = { left: 34, right: 6, top: 10, bottom: 22 }
 const SHORTEST_SPAN_SEC = 300
@@ -15,8 +15,13 @@ export interface Plot {
   y(value: number): number
 }
 
+/** Whole minutes, so that the axis holds still between them. */
+export const spanOf = (points: ChartPoint[]): number =>
+  Math.max((points.at(-1)?.minute ?? 0) * 60, SHORTEST_SPAN_SEC)
+
 export function plotOf(
-  points: ChartPoint[],
+  limit: number,
+  spanSec: number,
   width: number,
   height: number,
   isTwoSided: boolean,
@@ -24,9 +29,8 @@ export function plotOf(
   const { left, top } = MARGIN
   const right = width - MARGIN.right
   const bottom = height - MARGIN.bottom
-  const limit = axisLimit(points)
+
   const lowest = isTwoSided ? -limit : 0
-  const spanSec = Math.max(points.at(-1)?.atSec ?? 0, SHORTEST_SPAN_SEC)
   const round = (value: number): number => Math.round(value * 10) / 10
   return {
     left,

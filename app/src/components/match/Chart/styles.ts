@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
     gap: GAP,
   },
   title: { flex: 1 },
+
   label: { position: 'absolute', pointerEvents: 'none' },
   minute: { width: 40, textAlign: 'center' },
   centred: { textAlign: 'center' },

@@ -1,6 +1,6 @@
 import type { Series } from '@lmt/core/model/series'
 import range from 'lodash/range'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useAccent } from '../../../hooks/useAccent'
@@ -11,10 +11,57 @@ import { styles } from './styles'
 
 const ROOMY_GAMES = 3
 
-interface Props {
+interface ChoiceProps {
+  number: number
+  hasStats: boolean
+  isChosen: boolean
+  isNarrow: boolean
+  onPick(number: number): void
+}
+
+const Choice = memo(function Choice({
+  number,
+  hasStats,
+  isChosen,
+  isNarrow,
+  onPick,
+}: ChoiceProps): ReactNode {
+  const { t } = useTranslation()
+  const accent = useAccent()
+  return (
+    <Touchable
+      role='radio'
+      aria-checked={isChosen}
+      aria-label={t(hasStats ? 'common.game' : 'match.gameWithoutStats', {
+        number,
+      })}
+      onPress={() => onPick(number)}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.pill,
+          isNarrow && styles.narrow,
+          isChosen && { backgroundColor: accent },
+        ]}
+      >
+        <Text
+          bold
+          dense
+          variant='subtext'
+          color={isChosen ? theme.onColor : theme.figure}
+          style={!hasStats && styles.withoutStats}
+        >
+          {t('match.gameShort', { number })}
+        </Text>
+      </View>
+    </Touchable>
+  )
+})
+
+interface Props extends Pick<ChoiceProps, 'onPick'> {
   series: Series
   chosen: number | undefined
-  onPick(number: number): void
 }
 
 /** Only the games that have begun, so that it never gives away how long the series ran. */
@@ -23,8 +70,6 @@ export function GamePicker({
   chosen,
   onPick,
 }: Props): ReactNode {
-  const { t } = useTranslation()
-  const accent = useAccent()
   const total =
     games.length > 0
       ? Math.max(scoreA + scoreB, ...games.map(({ number }) => number))
@@ -34,42 +79,18 @@ export function GamePicker({
       role='radiogroup'
       style={styles.picker}
     >
-      {range(1, total + 1, 1).map((number) => {
-        const hasStats = games.some(
-          (game) => game.number === number && game.startedAt !== null,
-        )
-        const isChosen = number === chosen
-        return (
-          <Touchable
-            key={number}
-            role='radio'
-            aria-checked={isChosen}
-            aria-label={t(hasStats ? 'common.game' : 'match.gameWithoutStats', {
-              number,
-            })}
-            onPress={() => onPick(number)}
-            style={styles.target}
-          >
-            <View
-              style={[
-                styles.pill,
-                total > ROOMY_GAMES && styles.narrow,
-                isChosen && { backgroundColor: accent },
-              ]}
-            >
-              <Text
-                bold
-                dense
-                variant='subtext'
-                color={isChosen ? theme.onColor : theme.figure}
-                style={!hasStats && styles.withoutStats}
-              >
-                {t('match.gameShort', { number })}
-              </Text>
-            </View>
-          </Touchable>
-        )
-      })}
+      {range(1, total + 1, 1).map((number) => (
+        <Choice
+          key={number}
+          number={number}
+          hasStats={games.some(
+            (game) => game.number === number && game.startedAt !== null,
+          )}
+          isChosen={number === chosen}
+          isNarrow={total > ROOMY_GAMES}
+          onPick={onPick}
+        />
+      ))}
     </View>
   )
 }

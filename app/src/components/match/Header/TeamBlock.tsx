@@ -1,7 +1,7 @@
 import type { Contender } from '@lmt/core/game/sides'
-import type { BestOf, GameHeader, Side } from '@lmt/core/model/series'
+import type { BestOf, Side } from '@lmt/core/model/series'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormat } from '../../../hooks/useFormat'
@@ -16,17 +16,22 @@ import { styles } from './styles'
 interface Props extends Contender {
   side: Side
   bestOf: BestOf
-  /** Undefined while the sides are not known. */
-  game: GameHeader | undefined
+  /** False until a game has put the teams on their sides. */
+  hasSide: boolean
+  hasWon: boolean
+  /** 0 unless this team is ahead in net worth. */
+  lead: number
   showsLogo: boolean
 }
 
-export function TeamBlock({
+export const TeamBlock = memo(function TeamBlock({
   team,
   wins,
   side,
   bestOf,
-  game,
+  hasSide,
+  hasWon,
+  lead,
   showsLogo,
 }: Props): ReactNode {
   const { t } = useTranslation()
@@ -34,14 +39,6 @@ export function TeamBlock({
   const navigation = useNavigation()
   const isRight = side === 'dire'
   const name = team?.name ?? t('common.tbd')
-  const hasSide = Boolean(game?.startedAt)
-  const hasWon = game?.winner === side
-  const lead =
-    game && !game.winner
-      ? isRight
-        ? -game.netWorthLead
-        : game.netWorthLead
-      : 0
   const label = [
     hasSide
       ? t('match.header.team', { name, side: t(`common.side.${side}`) })
@@ -97,4 +94,4 @@ export function TeamBlock({
       </View>
     </Touchable>
   )
-}
+})

@@ -1,4 +1,5 @@
 import { contendersBySide } from '@lmt/core/game/sides'
+import type { Side } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -25,26 +26,29 @@ export function Header({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation()
-  const { radiant, dire } = contendersBySide(series, game)
-  const shared = {
-    bestOf: series.bestOf,
-    game,
-    showsLogo: width >= LOGOS_FROM_WIDTH,
-  }
+  const contenders = contendersBySide(series, game)
+  const radiantLead = game && !game.winner ? game.netWorthLead : 0
+  const teamBlock = (side: Side): ReactNode => (
+    <TeamBlock
+      {...contenders[side]}
+      side={side}
+      bestOf={series.bestOf}
+      hasSide={Boolean(game?.startedAt)}
+      hasWon={game?.winner === side}
+      lead={Math.max(side === 'radiant' ? radiantLead : -radiantLead, 0)}
+      showsLogo={width >= LOGOS_FROM_WIDTH}
+    />
+  )
   const hasKills =
     game &&
     game.status !== 'draft' &&
     (game.startedAt !== null || game.killsRadiant + game.killsDire > 0)
   const hasScore = series.status === 'live' || series.status === 'finished'
-  const wins = { a: radiant.wins, b: dire.wins }
+  const wins = { a: contenders.radiant.wins, b: contenders.dire.wins }
   return (
     <Card style={styles.card}>
       <View style={styles.teams}>
-        <TeamBlock
-          side='radiant'
-          {...radiant}
-          {...shared}
-        />
+        {teamBlock('radiant')}
         <View style={styles.score}>
           {hasKills ? (
             <>
@@ -99,11 +103,7 @@ export function Header({
             behind={behind}
           />
         </View>
-        <TeamBlock
-          side='dire'
-          {...dire}
-          {...shared}
-        />
+        {teamBlock('dire')}
       </View>
       {children}
     </Card>

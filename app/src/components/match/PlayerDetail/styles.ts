@@ -25,7 +25,7 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   grow: { flex: 1 },
   stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP },
-  stat: { width: '25%', paddingRight: 4 },
+  stat: { width: '25%', minWidth: 76, paddingRight: 4 },
   slots: { flexDirection: 'row', justifyContent: 'space-between' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   item: { minWidth: 38, alignItems: 'center', gap: 2 },

@@ -13,34 +13,49 @@ export const STAT_COLORS: Partial<Record<Stat, string>> = {
   assists: theme.gold,
 }
 
+/** Four digits need a smaller face to stay apart on the narrowest phones. */
+const NARROW_BELOW = 340
+
+interface Props {
+  player: Player
+  sorted: Sort['column']
+  width: number
+  isOneLine: boolean
+}
+
 const Figure = memo(function Figure({
   stat,
-  text,
+  value,
   isSorted,
+  isNarrow,
 }: {
   stat: Stat
-  text: string
+  value: string
   isSorted: boolean
+  isNarrow: boolean
 }): ReactNode {
   return (
     <Text
       dense
       bold={isSorted}
       color={STAT_COLORS[stat] ?? (isSorted ? theme.text : theme.figure)}
-      style={[styles.figure, columnWidths[stat]]}
+      style={[
+        styles.figure,
+        columnWidths[stat],
+        isNarrow && styles.narrowFigure,
+      ]}
     >
-      {text}
+      {value}
     </Text>
   )
 })
 
-interface Props {
-  player: Player
-  sorted: Sort['column']
-  isOneLine: boolean
-}
-
-export function Figures({ player, sorted, isOneLine }: Props): ReactNode {
+export function Figures({
+  player,
+  sorted,
+  width,
+  isOneLine,
+}: Props): ReactNode {
   const format = useFormat()
   return (
     <View style={[styles.figures, isOneLine && styles.oneLineFigures]}>
@@ -48,12 +63,13 @@ export function Figures({ player, sorted, isOneLine }: Props): ReactNode {
         <Figure
           key={stat}
           stat={stat}
-          text={
+          value={
             stat === 'netWorth'
               ? format.compact(player[stat])
               : String(player[stat])
           }
           isSorted={stat === sorted}
+          isNarrow={width < NARROW_BELOW}
         />
       ))}
     </View>

@@ -1,5 +1,6 @@
 import { AEGIS_ID } from '@lmt/core/catalogue/items'
 import type { Player } from '@lmt/core/model/game'
+import clamp from 'lodash/clamp'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -21,13 +22,13 @@ interface Props {
   player: Player
   sorted: Sort['column']
   /** Of the highest value in the sorted column. */
-  barShare: number
+  barPercent: number
   canBuyBack: boolean
   /** False for a finished game, whose timers mean nothing. */
   isLive: boolean
   /** For the respawn countdown. */
   since: number | null
-  itemSize: number
+  width: number
   isOneLine: boolean
   onOpen(playerKey: string): void
 }
@@ -55,11 +56,11 @@ const Items = memo(function Items({
 export function Row({
   player,
   sorted,
-  barShare,
+  barPercent,
   canBuyBack,
   isLive,
   since,
-  itemSize,
+  width,
   isOneLine,
   onOpen,
 }: Props): ReactNode {
@@ -74,11 +75,7 @@ export function Row({
       style={styles.row}
     >
       <View
-        style={[
-          styles.bar,
-          styles[player.side],
-          { width: `${barShare * 100}%` },
-        ]}
+        style={[styles.bar, styles[player.side], { width: `${barPercent}%` }]}
       />
       <View style={styles.portrait}>
         <HeroIcon
@@ -131,13 +128,14 @@ export function Row({
           </View>
           <Items
             items={player.items}
-            size={itemSize}
+            size={clamp(Math.floor(width / 19), 16, 22)}
           />
         </View>
 
         <Figures
           player={player}
           sorted={sorted}
+          width={width}
           isOneLine={isOneLine}
         />
       </View>

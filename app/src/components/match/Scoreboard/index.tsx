@@ -78,12 +78,14 @@ export const Scoreboard = memo(function Scoreboard({
               <Row
                 player={player}
                 sorted={sort.column}
-                barShare={Math.max(player[barStat], 0) / highest}
+                barPercent={Math.round(
+                  (100 * Math.max(player[barStat], 0)) / highest,
+                )}
                 canBuyBack={isLive && hasBuyback(player, game.clockSec)}
                 isLive={isLive}
                 since={player.respawnSec > 0 ? runningSince(game) : null}
 
-                itemSize={clamp(Math.floor(width / 19), 16, 22)}
+                width={width}
                 isOneLine={isOneLine}
                 onOpen={onOpenPlayer}
               />

@@ -21,7 +21,13 @@ export const styles = StyleSheet.create({
     paddingLeft: EDGE + 4,
   },
   column: { flexBasis: 0, justifyContent: 'center', alignItems: 'flex-end' },
-  place: { position: 'absolute', left: 0, right: 0, top: 0, paddingBottom: 2 },
+  place: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    paddingBottom: 2,
+  },
   row: {
     flex: 1,
     flexDirection: 'row',
@@ -96,6 +102,7 @@ export const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexGrow: 1 },
   oneLineFigures: { flexGrow: 0, width: ONE_LINE_FIGURES },
   figure: { flexBasis: 0, textAlign: 'right', fontSize: 13 },
+  narrowFigure: { fontSize: 12 },
 })
 
 /** Each column's share of the width, in the heading and the rows alike. */

@@ -23,6 +23,7 @@ interface Props {
   /** Only those up to the moment on show: a mark further on would give the game away. */
   events: GameEvent[]
   onSeek(share: number): void
+  onGrip(isGripped: boolean): void
 }
 
 /** Fights and Roshan are marked above the line, and fallen buildings below it. */
@@ -32,6 +33,7 @@ export function Slider({
   valueText,
   events,
   onSeek,
+  onGrip,
 }: Props): ReactNode {
   const { t } = useTranslation()
   const accent = useAccent()
@@ -43,8 +45,12 @@ export function Slider({
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(seekTo)
+    .onBegin((touch) => {
+      onGrip(true)
+      seekTo(touch)
+    })
     .onUpdate(seekTo)
+    .onFinalize(() => onGrip(false))
 
   const ticks = (
     top: number,

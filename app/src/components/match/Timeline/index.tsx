@@ -1,19 +1,18 @@
 import { formatClock } from '@lmt/core/game/clock'
 import type { GameEvent } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { View } from 'react-native'
 import { hornTime } from '../../../functions/replay'
 import { shareOfClock, spotAtShare, type Track } from '../../../functions/track'
 import type { MatchView } from '../../../hooks/useMatchView'
 import type { Replay } from '../../../hooks/useReplay'
 import { serverNow } from '../../../services/serverClock'
-import { theme } from '../../../themes'
 import { SyncControls } from '../../player/SyncControls'
 import { Chip } from '../../ui/Chip'
-import { IconButton } from '../../ui/IconButton'
 import { Text } from '../../ui/Text'
+import { EdgeButton, PlayButton } from './Buttons'
 import { Slider } from './Slider'
 import { styles } from './styles'
 
@@ -56,61 +55,26 @@ export function Timeline({
   const { replay, seek, isLive, isAtEdge, isSynced } = view
   const { playhead, moment, problem, speed } = replay
 
-  const mainButton = (): ReactNode => {
-    if (playhead && !moment && problem !== 'gone')
-      return (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={theme.text}
-          style={styles.wait}
-        />
-      )
-    if (!playhead && game.status === 'finished') {
-      return (
-        <IconButton
-          icon='replay'
-          label={t('match.timeline.replay')}
-          onPress={() => seek({ time: game.startedAt ?? 0 }, true)}
-        />
-      )
-    }
-    const isPlaying = playhead?.isPlaying ?? true
-    const here = (): number =>
-      moment?.time ?? view.clock.frozenAt ?? serverNow() - view.clock.lagMs
-    return (
-      <IconButton
-        icon={isPlaying ? 'pause' : 'play-arrow'}
-        label={t(isPlaying ? 'match.timeline.pause' : 'match.timeline.play')}
-        onPress={() => seek({ time: here() }, !isPlaying)}
-      />
-    )
-  }
+  // The buttons stay as they were during a drag, or the slider would change length under the finger.
+  const wanted = { sync: isSynced && isAtEdge, speed: playhead?.isPlaying }
+  const [gripped, setGripped] = useState<typeof wanted | null>(null)
+  const buttons = gripped ?? wanted
 
-  const edgeButton = (): ReactNode => {
-    if (isSynced && isAtEdge) return <SyncControls matchId={matchId} />
-    if (isLive)
-      return (
-        <Chip
-          filled={isAtEdge}
-          color={theme.live}
-          icon={isAtEdge ? 'sensors' : 'skip-next'}
-          label={t('match.timeline.live')}
-          aria-label={t('match.timeline.toLive')}
-          onPress={view.goToEdge}
-          style={styles.edge}
-        />
-      )
-    return (
-      <Chip
-        icon='skip-next'
-        label={t('match.timeline.end')}
-        aria-label={t('match.timeline.toEnd')}
-        disabled={!playhead}
-        onPress={view.goToEdge}
-        style={styles.edge}
-      />
-    )
-  }
+  const isPlaying = playhead?.isPlaying ?? true
+  const isWaiting = playhead && !moment && problem !== 'gone'
+  const action = isWaiting
+    ? 'wait'
+    : !playhead && game.status === 'finished'
+      ? 'replay'
+      : isPlaying
+        ? 'pause'
+        : 'play'
+  const { startedAt } = game
+  const { frozenAt, lagMs } = view.clock
+  const playOrPause = (): void =>
+    action === 'replay'
+      ? seek({ time: startedAt ?? 0 }, true)
+      : seek({ time: frozenAt ?? serverNow() - lagMs }, !isPlaying)
 
   return (
     <View style={styles.timeline}>
@@ -124,7 +88,10 @@ export function Timeline({
         </Text>
       )}
       <View style={styles.controls}>
-        {mainButton()}
+        <PlayButton
+          action={action}
+          onPress={playOrPause}
+        />
         <Slider
           track={track}
           share={thumbShare(replay, track, game)}
@@ -134,13 +101,14 @@ export function Timeline({
               : formatClock(game.clockSec)
           }
           events={events}
+          onGrip={(isGripped) => setGripped(isGripped ? wanted : null)}
           onSeek={(share) =>
             share === 1
               ? view.pickGame(game.number)
               : seek(spotAtShare(track, share), playhead?.isPlaying)
           }
         />
-        {playhead?.isPlaying && (
+        {buttons.speed && (
           <Chip
             label={t('match.timeline.speed', { speed })}
             aria-label={t('match.timeline.speedLabel', { speed })}
@@ -149,7 +117,15 @@ export function Timeline({
             }
           />
         )}
-        {edgeButton()}
+        {buttons.sync ? (
+          <SyncControls matchId={matchId} />
+        ) : (
+          <EdgeButton
+            isLive={isLive}
+            isThere={isLive ? isAtEdge : !playhead}
+            onPress={view.goToEdge}
+          />
+        )}
       </View>
     </View>
   )
