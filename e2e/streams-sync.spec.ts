@@ -1,7 +1,7 @@
 import { formatClock } from '@lmt/core/game/clock'
 import type { Page } from '@playwright/test'
 import { expect, test } from './support/fixtures'
-import { clock, openTab } from './support/matchScreen'
+import { clock, openTab, shownTab } from './support/matchScreen'
 import { playerOf } from './support/player'
 
 /** A scripted clock gains a second with each delivery, so at this period it keeps real time. */
@@ -51,7 +51,7 @@ test('case 21: stats held 35 s wait that long for the end, the score and the nex
   await expect.poll(served).toMatchObject({ scoreA: 1, games: [{}, {}] })
   await page.waitForResponse(/\/matches\/.*\/feed/)
 
-  const panel = page.getByRole('tabpanel')
+  const panel = shownTab(page)
   const nextGame = page.getByRole('radio', { name: 'Game 2' })
   await expect(page.getByText('Series 0–0')).toBeVisible()
   await expect(page.getByLabel('Kills 5 to 3')).toBeVisible()

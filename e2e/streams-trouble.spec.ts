@@ -4,7 +4,7 @@ import {
   type CastOrigin,
 } from '../server/test/support/castOrigin'
 import { expect, test } from './support/fixtures'
-import { openTab } from './support/matchScreen'
+import { openTab, shownTab } from './support/matchScreen'
 import { playerOf, setInBackground } from './support/player'
 
 const CAST = { user_login: 'caster', title: 'Spirit vs Liquid' }
@@ -49,7 +49,7 @@ test('case 22: a cast of another pairing is only "Also from this league", and li
   ])
   await site.openMatch({ team: 'Team Liquid' })
   await openTab(page, 'Streams')
-  await expect(page.getByRole('tabpanel')).toContainText(
+  await expect(shownTab(page)).toContainText(
     /^caster.*Also from this league.*other/,
   )
   await expect(page.getByRole('link', { name: 'Open on Twitch' })).toHaveCount(

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures'
-import { openTab } from './support/matchScreen'
+import { openTab, shownTab } from './support/matchScreen'
 import { playerOf } from './support/player'
 import { PHONE, PHONE_LANDSCAPE, TABLET_LANDSCAPE } from './support/screens'
 import { swipe } from './support/swipe'
@@ -178,7 +178,7 @@ test.describe('on a Russian phone', () => {
     page,
   }) => {
     await openTab(page, 'Streams')
-    await expect(page.getByRole('tabpanel')).toContainText(
+    await expect(shownTab(page)).toContainText(
       /^roshan_ru.*Русский.*viewers.*644 MB\/h.*72 MB\/h.*midlane_tv.*Also from this league.*studio/,
     )
   })

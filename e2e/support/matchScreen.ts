@@ -4,6 +4,10 @@ export const rows = (page: Page) => page.getByTestId('player-row')
 
 export const clock = (page: Page) => page.getByRole('timer')
 
+/** The tab on show. The others stay in the panel, hidden, and their text must not count. */
+export const shownTab = (page: Page) =>
+  page.getByRole('tabpanel').locator('> :visible')
+
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click()
 
