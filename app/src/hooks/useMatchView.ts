@@ -32,6 +32,8 @@ export interface MatchView {
   header: GameHeader | undefined
   detail: GameDetail | undefined
   casts: Cast[]
+  /** The server time of the revision on show. */
+  revisionTime: number
   clock: MomentClock
   isSynced: boolean
   /** Whether the match itself is still going, as far as the fan may know. */
@@ -92,6 +94,7 @@ export function useMatchView(matchId: string): MatchView {
       feed.data && mayHaveCasts(feed.data.tape.head, serverNow())
         ? feed.data.casts.value
         : NO_CASTS,
+    revisionTime: shown?.time ?? 0,
     clock: { lagMs: delayMs, frozenAt: moment?.time ?? frozenAt },
     isSynced: edgeTime !== Infinity,
     isLive,

@@ -1,6 +1,13 @@
 import { gameLog, type LogEntry } from '@lmt/core/game/log'
 import type { GameDetail } from '@lmt/core/model/game'
-import { memo, useCallback, useRef, useState, type ReactNode } from 'react'
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, useWindowDimensions, View } from 'react-native'
 import type { Spot } from '../../../functions/replay'
@@ -35,9 +42,8 @@ export const Log = memo(function Log({
   // While the fan is scrolled down, newer rows wait behind a button so that nothing moves.
   const [heldIds, setHeldIds] = useState<Set<string> | null>(null)
 
-  const entries = gameLog(detail).filter(
-    ({ type }) => filter === 'all' || type === filter,
-  )
+  const all = gameLog(detail)
+  const entries = all.filter(({ type }) => filter === 'all' || type === filter)
   const shown = heldIds ? entries.filter(({ id }) => heldIds.has(id)) : entries
   const radiantHeroIds = detail.players
     .filter(({ side }) => side === 'radiant')
@@ -61,6 +67,14 @@ export const Log = memo(function Log({
     },
     [onJump, toTop],
   )
+
+  // After a rewind, the rows of the moment sought are at the top.
+  const total = all.length
+  const lastTotal = useRef(total)
+  useEffect(() => {
+    if (total < lastTotal.current) toTop()
+    lastTotal.current = total
+  }, [total, toTop])
 
   return (
     <View style={styles.log}>

@@ -74,7 +74,12 @@ export function Timeline({
   const playOrPause = (): void =>
     action === 'replay'
       ? seek({ time: startedAt ?? 0 }, true)
-      : seek({ time: frozenAt ?? serverNow() - lagMs }, !isPlaying)
+      : seek(
+          {
+            time: Math.max(frozenAt ?? serverNow() - lagMs, view.revisionTime),
+          },
+          !isPlaying,
+        )
 
   return (
     <View style={styles.timeline}>
