@@ -8,8 +8,9 @@ import { GAP } from '../../themes'
 import type { GameOnShow } from './gameOnShow'
 import { styles } from './styles'
 
-/** What the facts need as a list. */
-const LIST = { width: 150, height: 170 }
+/** What the facts need, below the map and beside it. */
+const LIST_HEIGHT = 170
+const COLUMN = { width: 150, height: 320 }
 /** A map any smaller keeps all of its room. */
 const STRIP_FROM_HEIGHT = 250
 
@@ -25,7 +26,8 @@ export function MapPanel({
   height,
   onOpenPlayer,
 }: GameOnShow & Size): ReactNode {
-  const isBeside = height >= LIST.height && width - height - GAP >= LIST.width
+  const isBeside =
+    height >= COLUMN.height && width - height - GAP >= COLUMN.width
   const hasFacts = isBeside || height >= STRIP_FROM_HEIGHT
   const size = Math.floor(
     Math.min(width, hasFacts && !isBeside ? height - STRIP_ROOM : height),
@@ -44,7 +46,13 @@ export function MapPanel({
           game={game}
           detail={detail}
           teams={teams}
-          isStrip={!isBeside && height - size - GAP < LIST.height}
+          form={
+            isBeside
+              ? 'column'
+              : height - size - GAP < LIST_HEIGHT
+                ? 'strip'
+                : 'list'
+          }
         />
       )}
     </View>

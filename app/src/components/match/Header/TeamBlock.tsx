@@ -13,6 +13,9 @@ import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
 import { styles } from './styles'
 
+/** Two lines would break it in the middle. */
+const LONG_WORD = /\S{11}/
+
 interface Props extends Contender {
   side: Side
   bestOf: BestOf
@@ -64,7 +67,7 @@ export const TeamBlock = memo(function TeamBlock({
         <Text
           bold
           dense
-          numberOfLines={2}
+          numberOfLines={LONG_WORD.test(name) ? 1 : 2}
           style={[styles.name, isRight && styles.right]}
         >
           {name}

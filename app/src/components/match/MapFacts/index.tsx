@@ -23,12 +23,12 @@ interface Props {
   game: GameHeader
   detail: GameDetail
   teams: TeamNames
-  /** One line of timers, where there is no room for the whole list. */
-  isStrip: boolean
+  /** A strip is one line of timers; a column, beside the map, has each label above its value. */
+  form: 'strip' | 'list' | 'column'
 }
 
 /** What the map cannot draw: who is waiting to respawn, Roshan, and the count of buildings. */
-export function MapFacts({ game, detail, teams, isStrip }: Props): ReactNode {
+export function MapFacts({ game, detail, teams, form }: Props): ReactNode {
   const { t } = useTranslation()
   const since = runningSince(game)
   const respawns = (
@@ -43,7 +43,7 @@ export function MapFacts({ game, detail, teams, isStrip }: Props): ReactNode {
       since={since}
     />
   )
-  if (isStrip) {
+  if (form === 'strip') {
     return (
       <Card style={styles.strip}>
         <ScrollView
@@ -83,7 +83,7 @@ export function MapFacts({ game, detail, teams, isStrip }: Props): ReactNode {
       <Text
         dense
         variant='subtext'
-        style={styles.label}
+        style={form === 'column' ? styles.labelAbove : styles.label}
       >
         {label}
       </Text>
@@ -91,7 +91,7 @@ export function MapFacts({ game, detail, teams, isStrip }: Props): ReactNode {
     </View>
   )
   return (
-    <Card style={styles.list}>
+    <Card style={[styles.list, form === 'column' && styles.column]}>
       {fact(t('match.map.towers'), tally('tower'))}
       {fact(t('match.map.barracks'), tally('barracks'))}
       {fact(t('match.map.roshan'), roshan)}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { GAP } from '../../../themes'
+import { GAP, PADDING } from '../../../themes'
 
 export const STRIP_HEIGHT = 44
 
@@ -19,7 +19,9 @@ export const styles = StyleSheet.create({
     columnGap: GAP,
     rowGap: 4,
   },
+  column: { gap: PADDING },
   label: { flexGrow: 1 },
+  labelAbove: { width: '100%' },
   dead: { alignItems: 'center', gap: GAP },
   timer: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 })
