@@ -155,6 +155,21 @@ test('case 6: the picker says that a missed game has no stats', async ({
   await expect(page.getByText('Game 2 has no stats')).toBeVisible()
 })
 
+test('a live match is between games, not final, when its latest game was missed', async ({
+  page,
+  source,
+  standIn,
+}) => {
+  const match = source.addMatch()
+  const game = match.startGame()
+  await (await standIn()).openMatch()
+  await expect(rows(page)).toHaveCount(10)
+  game.end('radiant')
+  match.addWins(0, 1)
+  await expect(page.getByText('Series 1–1')).toBeVisible()
+  await expect(page.getByText('Between games')).toBeVisible()
+})
+
 test('case 15: a standing clock is Paused, not Delayed', async ({
   page,
   source,

@@ -19,7 +19,7 @@ export function Glyph({ name, size, color, style }: Props): ReactNode {
       style={style}
     >
       <Path
-        d={glyphPaths[name]}
+        d={glyphPaths[name] ?? ''}
         fill={color}
       />
     </Svg>

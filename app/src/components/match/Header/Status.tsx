@@ -40,14 +40,19 @@ export function Status({ series, game, behind }: StatusProps): ReactNode {
   const accent = useAccent()
   const time = useMomentTime(series.status === 'live')
   const latest = series.games.at(-1)
-  const phase =
-    game === latest
-      ? matchPhase(
-          series.status,
-          latest && gameHeaderView(series.id, latest),
-          time,
-        )
-      : 'finished'
+  // A later game that has only a result cannot be on show, so this one speaks for the match.
+  const isCurrent = game
+    ? !series.games.some(
+        ({ number, startedAt }) => number > game.number && startedAt !== null,
+      )
+    : !latest
+  const phase = isCurrent
+    ? matchPhase(
+        series.status,
+        latest && gameHeaderView(series.id, latest),
+        time,
+      )
+    : 'finished'
   if (phase === 'scheduled') {
     return (
       <Text
