@@ -1,5 +1,6 @@
 import type { Cast } from '@lmt/core/model/cast'
 import type { Series } from '@lmt/core/model/series'
+import groupBy from 'lodash/groupBy'
 import type { LiveStream } from '../../sources/streamSource'
 import { phraseFinder, type Mention } from './phrases'
 import { leagueSpellings, RERUN_SPELLINGS, teamSpellings } from './spellings'
@@ -57,10 +58,9 @@ export function matchTitles(
     const words = titleWords(stream.title)
     const mentions = findNames(words)
     if (mentions.length === 0 || isRerun(words, stream.tags)) continue
-    for (const id of new Set(mentions.map(({ meaning }) => meaning.matchId))) {
-      const matchedBy = judge(
-        mentions.filter(({ meaning }) => meaning.matchId === id),
-      )
+    const byMatch = groupBy(mentions, ({ meaning }) => meaning.matchId)
+    for (const [id, named] of Object.entries(byMatch)) {
+      const matchedBy = judge(named)
       if (matchedBy) found.get(id)?.push({ stream, matchedBy })
     }
   }
