@@ -1,12 +1,7 @@
+import { playerKey } from '@lmt/core/game/playerKey'
 import fc from 'fast-check'
 import { aPlayer } from '../../test/matches'
-import {
-  BY_TEAM,
-  playerKey,
-  sortAfterTap,
-  sortPlayers,
-  STATS,
-} from './scoreboardSort'
+import { BY_TEAM, sortAfterTap, sortPlayers, STATS } from './scoreboardSort'
 
 test('a column sorts highest first, and a second tap reverses it', () => {
   const first = sortAfterTap(BY_TEAM, 'kills')

@@ -38,8 +38,3 @@ export function sortPlayers(
     column === 'team' ? -sideOf(player) : player[column]
   return orderBy(players, [valueOf, sideOf, 'slot'], [order, 'asc', 'asc'])
 }
-
-export const playerKey = ({
-  side,
-  slot,
-}: Pick<Player, 'side' | 'slot'>): string => `${side}-${slot}`

@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@lmt/core/time'
 import { LONGEST_CAST_DELAY_MS } from '@lmt/core/model/cast'
 import type { MatchState } from '@lmt/core/model/match'
 import type { Series } from '@lmt/core/model/series'
 
-const WINNER_WAIT_MS = 90 * 60_000
+const WINNER_WAIT_MS = 90 * MINUTE_MS
 
 /** Whether nothing more will be learned of a match, so that it needs no polling. */
 export function isSettled({ status, games }: Series, now: number): boolean {

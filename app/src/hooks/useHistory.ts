@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@lmt/core/time'
 import type { Tape } from '@lmt/core/feed/tape'
 import {
   skipToken,
@@ -10,7 +11,7 @@ import { downloadHistory, type Span } from '../services/feeds'
 import { usePollInterval } from './usePollInterval'
 
 const GONE = 410
-const KEEP_UNUSED_MS = 10 * 60_000
+const KEEP_UNUSED_MS = 10 * MINUTE_MS
 
 export const isHistoryGone = (error: unknown): boolean =>
   statusOf(error) === GONE

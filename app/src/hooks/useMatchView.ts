@@ -16,13 +16,12 @@ import type { MomentClock } from './useMoment'
 import { useCastDelay } from './usePlayer'
 import { useReplay, type Replay } from './useReplay'
 import { useScreenQuery } from './useScreenQuery'
-
 import { useSteadyState } from './useSteadyState'
 
 const NO_CASTS: Cast[] = []
 
 /** The one moment of a match that every part of Match Detail shows. */
-export interface MatchView {
+export interface MatchOnShow {
   feed: UseQueryResult
   /** For an earlier game of the series, whose detail is fetched by itself. */
   earlierGame: UseQueryResult
@@ -47,7 +46,7 @@ export interface MatchView {
   goToEdge(): void
 }
 
-export function useMatchView(matchId: string): MatchView {
+export function useMatchView(matchId: string): MatchOnShow {
   const feed = useMatchFeed(matchId, { active: useIsFocused() })
   const tape = feed.data?.tape
 

@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@lmt/core/time'
 import { focusManager, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import './connection'
 
-const KEEP_UNUSED_MS = 30 * 60_000
+const KEEP_UNUSED_MS = 30 * MINUTE_MS
 
 // Polling stops whenever the app is out of focus.
 focusManager.setEventListener((setFocused) => {

@@ -5,6 +5,7 @@ import {
   type GameEvent,
   type Player,
 } from '../model/game'
+import { playerKey } from './playerKey'
 
 export const LOG_TYPES = [
   'kill',
@@ -45,7 +46,7 @@ const purchaseEntries = ({
     atSec !== null && matters(itemId)
       ? {
           ...BLANK_EVENT,
-          id: `${side}-${slot}-${index}`,
+          id: `${playerKey({ side, slot })}-${index}`,
           type: 'purchase',
           atSec,
           side,

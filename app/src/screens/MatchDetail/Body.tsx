@@ -1,3 +1,4 @@
+import { playerKey } from '@lmt/core/game/playerKey'
 import type { Series } from '@lmt/core/model/series'
 import { usePreventRemove } from '@react-navigation/native'
 import clamp from 'lodash/clamp'
@@ -11,8 +12,7 @@ import { Tabs } from '../../components/match/Tabs'
 import { CastList } from '../../components/player/CastList'
 import { PlayerSlot } from '../../components/player/PlayerSlot'
 import { matchLayout, type MatchTab } from '../../functions/matchLayout'
-import { playerKey } from '../../functions/scoreboardSort'
-import type { MatchView } from '../../hooks/useMatchView'
+import type { MatchOnShow } from '../../hooks/useMatchView'
 import { usePlayer, usePlayerLayout } from '../../hooks/usePlayer'
 import { useSize } from '../../hooks/useSize'
 import { useTeamNames } from '../../hooks/useTeamNames'
@@ -31,7 +31,7 @@ export function Body({
   view,
 }: {
   series: Series
-  view: MatchView
+  view: MatchOnShow
 }): ReactNode {
   const { header: game, detail, replay } = view
   const screen = useWindowDimensions()

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { QueryNotice } from '../../components/generic/QueryNotice'
 import { Notice } from '../../components/ui/Notice'
-import type { MatchView } from '../../hooks/useMatchView'
+import type { MatchOnShow } from '../../hooks/useMatchView'
 
 /** Says why the game on show has no stats. */
 export function NoStats({
@@ -11,7 +11,7 @@ export function NoStats({
   view: { header, gameNumber, earlierGame },
 }: {
   series: Series
-  view: MatchView
+  view: MatchOnShow
 }): ReactNode {
   const { t } = useTranslation()
   if (header?.startedAt) return <QueryNotice query={earlierGame} />

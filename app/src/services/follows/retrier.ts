@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@lmt/core/time'
+
 const FIRST_WAIT_MS = 2000
-const LONGEST_WAIT_MS = 5 * 60_000
+const LONGEST_WAIT_MS = 5 * MINUTE_MS
 
 type Job = () => Promise<void>
 

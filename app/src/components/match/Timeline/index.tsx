@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { hornTime } from '../../../functions/replay'
 import { shareOfClock, spotAtShare, type Track } from '../../../functions/track'
-import type { MatchView } from '../../../hooks/useMatchView'
+import type { MatchOnShow } from '../../../hooks/useMatchView'
 import type { Replay } from '../../../hooks/useReplay'
 import { serverNow } from '../../../services/serverClock'
 import { SyncControls } from '../../player/SyncControls'
@@ -20,7 +20,7 @@ const SPEEDS = [1, 10, 30]
 
 interface Props {
   matchId: string
-  view: MatchView
+  view: MatchOnShow
   game: GameHeader
   track: Track
   events: GameEvent[]
