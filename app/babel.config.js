@@ -1,7 +1,8 @@
 // The React Compiler memoises what redraws with every poll. It assumes a pure render,
 // which the hooks that follow the clock or drive the player do not have.
+// The primitives get new props whenever they are drawn, so they have nothing to keep.
 const COMPILED =
-  /src[\\/](components[\\/](match|items|ui)|screens[\\/]MatchDetail|hooks[\\/]useMatchView)/
+  /src[\\/](components[\\/](match|items|ui(?![\\/](Box|Glide|Scroll|Text|Touchable)))|screens[\\/]MatchDetail|hooks[\\/]useMatchView)/
 
 module.exports = {
   presets: [

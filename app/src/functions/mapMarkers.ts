@@ -1,8 +1,11 @@
 import type { Cell } from '@lmt/core/maps/mapFile'
 import { MAP_CELLS } from '@lmt/core/model/game'
 import clamp from 'lodash/clamp'
+import isEqual from 'lodash/isEqual'
 
 const ROUNDS = 24
+/** In cells: less than a point on any screen. */
+const NEAR_ENOUGH = 0.5
 const GOLDEN_ANGLE = 2.4
 /** A hasted hero, with a blink on top. */
 const FASTEST_CELLS_PER_SEC = 15
@@ -19,21 +22,25 @@ export function spreadOut(cells: Cell[], spacing: number): Cell[] {
     x: inside(x) + Math.cos(index * GOLDEN_ANGLE) / 10,
     y: inside(y) + Math.sin(index * GOLDEN_ANGLE) / 10,
   }))
-  for (let round = 0; round < ROUNDS; round++) {
-    spread.forEach((a, index) => {
-      for (const b of spread.slice(index + 1)) {
-        const distance = Math.hypot(b.x - a.x, b.y - a.y)
-        if (distance >= spacing) continue
-        const angle =
-          distance > 0
-            ? Math.atan2(b.y - a.y, b.x - a.x)
-            : index * GOLDEN_ANGLE + round
-        const dx = (Math.cos(angle) * (spacing - distance)) / 2
-        const dy = (Math.sin(angle) * (spacing - distance)) / 2
-        Object.assign(a, { x: inside(a.x - dx), y: inside(a.y - dy) })
-        Object.assign(b, { x: inside(b.x + dx), y: inside(b.y + dy) })
-      }
-    })
+  const pairs = spread.flatMap((a, index) =>
+    spread.slice(index + 1).map((b) => ({ a, b })),
+  )
+  let isCrowded = true
+  for (let round = 0; round < ROUNDS && isCrowded; round++) {
+    isCrowded = false
+    for (const { a, b } of pairs) {
+      const distance = Math.hypot(b.x - a.x, b.y - a.y)
+      if (distance >= spacing - NEAR_ENOUGH) continue
+      isCrowded = true
+      const angle =
+        distance > 0 ? Math.atan2(b.y - a.y, b.x - a.x) : round * GOLDEN_ANGLE
+      const dx = (Math.cos(angle) * (spacing - distance)) / 2
+      const dy = (Math.sin(angle) * (spacing - distance)) / 2
+      a.x = inside(a.x - dx)
+      a.y = inside(a.y - dy)
+      b.x = inside(b.x + dx)
+      b.y = inside(b.y + dy)
+    }
   }
   return spread.map(({ x, y }) => ({ x: Math.round(x), y: Math.round(y) }))
 }
@@ -53,4 +60,15 @@ export function isWalk(from: Sighting, to: Sighting): boolean {
     seconds <= LONGEST_GLIDE_SEC &&
     Math.hypot(to.x - from.x, to.y - from.y) <= reach
   )
+}
+
+/** Follows one hero, and says of each sighting whether it walked there from the one before. */
+export function createTrail(): (sighting: Sighting) => boolean {
+  let last: Sighting | undefined
+  let walked = true
+  return (sighting) => {
+    if (last && !isEqual(last, sighting)) walked = isWalk(last, sighting)
+    last = sighting
+    return walked
+  }
 }

@@ -3,7 +3,7 @@ import { isThisYear } from 'date-fns/isThisYear'
 import { enUS } from 'date-fns/locale/en-US'
 import { ptBR } from 'date-fns/locale/pt-BR'
 import memoize from 'lodash/memoize'
-import { useTranslation } from 'react-i18next'
+import { deviceLanguage } from '../i18n'
 import { useSettings } from './useSettings'
 
 export interface Format {
@@ -44,5 +44,7 @@ function createFormat(language: string, timeFormat: '12h' | '24h'): Format {
 // Number formats are slow to make, and every row asks for them.
 const formatFor = memoize(createFormat, (...key) => key.join())
 
-export const useFormat = (): Format =>
-  formatFor(useTranslation().i18n.language, useSettings().timeFormat)
+export function useFormat(): Format {
+  const { language, timeFormat } = useSettings()
+  return formatFor(language ?? deviceLanguage, timeFormat)
+}

@@ -4,6 +4,7 @@ import type { GameHeader, Series } from '@lmt/core/model/series'
 import { useIsFocused } from '@react-navigation/native'
 import { skipToken, type UseQueryResult } from '@tanstack/react-query'
 import { useState } from 'react'
+import useLatestCallback from 'use-latest-callback'
 import type { Spot } from '../functions/replay'
 import { mayHaveCasts } from '../functions/settled'
 import { trackOf, type Track } from '../functions/track'
@@ -82,6 +83,21 @@ export function useMatchView(matchId: string): MatchOnShow {
   )
   const isLive = edge?.series.status === 'live'
 
+  const pickGame = useLatestCallback((number: number) => {
+    setPlayhead(null)
+    setPicked(number === newestNumber ? undefined : number)
+  })
+  const seek = useLatestCallback((spot: Spot, isPlaying?: boolean) => {
+    if (!gameId) return
+    // The next game's start must not pull the fan out of this one.
+    setPicked(gameNumber)
+    setPlayhead({ gameId, spot, isPlaying: isPlaying ?? false })
+  })
+  const goToEdge = useLatestCallback(() => {
+    setPlayhead(null)
+    if (isLive) setPicked(undefined)
+  })
+
   return {
     feed,
     earlierGame,
@@ -103,19 +119,8 @@ export function useMatchView(matchId: string): MatchOnShow {
         ? trackOf(edgeHeader.clockSec, edgeDetail.graph)
         : null,
     replay,
-    pickGame(number) {
-      setPlayhead(null)
-      setPicked(number === newestNumber ? undefined : number)
-    },
-    seek(spot, isPlaying = false) {
-      if (!gameId) return
-      // The next game's start must not pull the fan out of this one.
-      setPicked(gameNumber)
-      setPlayhead({ gameId, spot, isPlaying })
-    },
-    goToEdge() {
-      setPlayhead(null)
-      if (isLive) setPicked(undefined)
-    },
+    pickGame,
+    seek,
+    goToEdge,
   }
 }

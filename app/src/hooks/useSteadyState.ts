@@ -1,8 +1,16 @@
 import type { MatchState } from '@lmt/core/model/match'
-import { useState } from 'react'
+import { useMemo } from 'react'
 
-const sameRevision = (a: MatchState, b: MatchState | null): boolean =>
-  a.seq === b?.seq && a.time === b.time
+type Steadier = (state: MatchState | null) => MatchState | null
+
+function createSteadier(matchId: string): Steadier {
+  let held: MatchState | null = null
+  return (state) => {
+    const isNew = state?.seq !== held?.seq || state?.time !== held?.time
+    if (state?.series.id === matchId && isNew) held = state
+    return held
+  }
+}
 
 /**
  * Folding to the same revision twice gives equal but new objects, which would redraw everything.
@@ -12,9 +20,5 @@ export function useSteadyState(
   matchId: string,
   state: MatchState | null,
 ): MatchState | null {
-  const [held, setHeld] = useState(state)
-  const steady = held?.series.id === matchId ? held : null
-  if (!state || sameRevision(state, steady)) return steady
-  setHeld(state)
-  return state
+  return useMemo(() => createSteadier(matchId), [matchId])(state)
 }

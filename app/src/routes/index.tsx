@@ -2,11 +2,11 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { AlertBanner } from '../components/generic/AlertBanner'
 import { ListenBar } from '../components/player/ListenBar'
 import { PlayerHost } from '../components/player/PlayerHost'
+import { Box } from '../components/ui/Box'
 import { useAccent } from '../hooks/useAccent'
 import { useReconnect } from '../hooks/useReconnect'
 import { LeagueScreen } from '../screens/League'
@@ -39,7 +39,7 @@ export function Routes(): ReactNode {
       theme={{ ...DarkTheme, colors }}
       documentTitle={documentTitle}
     >
-      <View style={styles.app}>
+      <Box style={styles.app}>
         {/* Its own provider, so that screens leave the home bar's room to the listening bar when that shows. */}
         <SafeAreaProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -64,7 +64,7 @@ export function Routes(): ReactNode {
         <ListenBar />
         <PlayerHost />
         <AlertBanner />
-      </View>
+      </Box>
     </NavigationContainer>
   )
 }

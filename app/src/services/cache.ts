@@ -14,7 +14,8 @@ const PREFIX = 'cache:'
 const MAX_ENTRIES = 60
 /** Well under the smallest platform quota, which the follows share. */
 const MAX_CHARACTERS = 1_000_000
-const SAVE_EVERY_MS = 5000
+/** Long enough for a reply to reach the screen first. */
+const SAVE_AFTER_MS = 1000
 
 interface Entry {
   format: number
@@ -77,7 +78,9 @@ async function save(): Promise<void> {
 }
 
 // A reply that could not be saved is only fetched again.
-const saveSoon = throttle(() => save().catch(() => {}), SAVE_EVERY_MS)
+const saveSoon = throttle(() => save().catch(() => {}), SAVE_AFTER_MS, {
+  leading: false,
+})
 
 async function forget(names: string[]): Promise<void> {
   if (names.length > 0) await AsyncStorage.multiRemove(names)

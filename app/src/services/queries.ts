@@ -1,9 +1,12 @@
 import { MINUTE_MS } from '@lmt/core/time'
-import { focusManager, QueryClient } from '@tanstack/react-query'
+import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import './connection'
 
 const KEEP_UNUSED_MS = 30 * MINUTE_MS
+
+// A reply is drawn in the task that brought it, not after a timer.
+notifyManager.setScheduler(queueMicrotask)
 
 // Polling stops whenever the app is out of focus.
 focusManager.setEventListener((setFocused) => {

@@ -1,10 +1,10 @@
 import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { Card } from '../../components/ui/Card'
 import { Screen } from '../../components/ui/Screen'
 import { listContent } from '../../components/ui/Screen/styles'
+import { Scroll } from '../../components/ui/Scroll'
 import { Text } from '../../components/ui/Text'
 import { useAccent } from '../../hooks/useAccent'
 import { styles } from './styles'
@@ -19,7 +19,7 @@ export function AboutScreen(): ReactNode {
       pushed
       title={t('settings.about.title')}
     >
-      <ScrollView contentContainerStyle={listContent}>
+      <Scroll contentContainerStyle={listContent}>
         <Card>
           <Text
             variant='title'
@@ -51,7 +51,7 @@ export function AboutScreen(): ReactNode {
               ))}
           </Card>
         ))}
-      </ScrollView>
+      </Scroll>
     </Screen>
   )
 }

@@ -1,12 +1,14 @@
 import type { FeaturedReply } from '@lmt/core/api/matches'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { StandingsCard } from '../../components/cards/StandingsCard'
 import { MatchSections } from '../../components/generic/MatchSections'
 import { SectionTitle } from '../../components/generic/SectionTitle'
+import { Box } from '../../components/ui/Box'
 import { Notice } from '../../components/ui/Notice'
 import { listContent } from '../../components/ui/Screen/styles'
+import { Scroll } from '../../components/ui/Scroll'
 import { matchDays, todayFirst } from '../../functions/matchDays'
 import { useDaySections } from '../../hooks/useDaySections'
 import { serverNow } from '../../services/serverClock'
@@ -26,7 +28,7 @@ export function Coverage({
   const sections = useDaySections(todayFirst(matchDays(matches), serverNow()))
 
   const overview = (
-    <View style={styles.overview}>
+    <Box style={styles.overview}>
       <FollowEvent league={league} />
       {groups.length > 0 && (
         <SectionTitle title={t('browse.event.standings')} />
@@ -37,17 +39,17 @@ export function Coverage({
           group={group}
         />
       ))}
-    </View>
+    </Box>
   )
   return (
-    <View style={styles.panes}>
+    <Box style={styles.panes}>
       {isBeside && (
-        <ScrollView
+        <Scroll
           style={styles.pane}
           contentContainerStyle={listContent}
         >
           {overview}
-        </ScrollView>
+        </Scroll>
       )}
       <MatchSections
         style={styles.pane}
@@ -60,6 +62,6 @@ export function Coverage({
           />
         }
       />
-    </View>
+    </Box>
   )
 }

@@ -2,9 +2,10 @@ import { TARGET_TYPES } from '@lmt/core/model/follow'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { SectionList, View } from 'react-native'
+import { SectionList } from 'react-native'
 import { SectionTitle } from '../../components/generic/SectionTitle'
 import { FollowRow } from '../../components/items/FollowRow'
+import { Box } from '../../components/ui/Box'
 import { Notice } from '../../components/ui/Notice'
 import { Screen } from '../../components/ui/Screen'
 import { listContent } from '../../components/ui/Screen/styles'
@@ -50,7 +51,7 @@ export function FollowingScreen(): ReactNode {
         keyExtractor={keyOf}
         renderItem={({ item }) => <FollowRow follow={item} />}
         renderSectionHeader={({ section }) => (
-          <View style={styles.section}>
+          <Box style={styles.section}>
             <SectionTitle title={t(`alerts.section.${section.key}`)} />
             <Text
               aria-hidden
@@ -58,7 +59,7 @@ export function FollowingScreen(): ReactNode {
             >
               {t('alerts.section.alerts')}
             </Text>
-          </View>
+          </Box>
         )}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={FollowWarnings}

@@ -11,6 +11,7 @@ import { PlayerDetail } from '../../components/match/PlayerDetail'
 import { Tabs } from '../../components/match/Tabs'
 import { CastList } from '../../components/player/CastList'
 import { PlayerSlot } from '../../components/player/PlayerSlot'
+import { Box } from '../../components/ui/Box'
 import { matchLayout, type MatchTab } from '../../functions/matchLayout'
 import type { MatchOnShow } from '../../hooks/useMatchView'
 import { usePlayer, usePlayerLayout } from '../../hooks/usePlayer'
@@ -123,19 +124,19 @@ export function Body({
   }
 
   return (
-    <View style={styles.body}>
+    <Box style={styles.body}>
       {hasOverview && (
-        <View style={[styles.stack, { width: overviewWidth }]}>
+        <Box style={[styles.stack, { width: overviewWidth }]}>
           <PlayerSlot matchId={series.id} />
           {isHeaderAside && header}
           {onShow && <Overview {...onShow} />}
-        </View>
+        </Box>
       )}
-      <View style={styles.fill}>
+      <Box style={styles.fill}>
         {!hasOverview && video !== 'none' && (
-          <View style={styles.aboveHeader}>
+          <Box style={styles.aboveHeader}>
             <PlayerSlot matchId={series.id} />
-          </View>
+          </Box>
         )}
         {!isHeaderAside && header}
         {onShow && player && (
@@ -179,7 +180,7 @@ export function Body({
             ))}
           </View>
         </TabPage>
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }

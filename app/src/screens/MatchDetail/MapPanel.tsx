@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { MapFacts } from '../../components/match/MapFacts'
 import { STRIP_HEIGHT } from '../../components/match/MapFacts/styles'
 import { Minimap } from '../../components/match/Minimap'
+import { Box } from '../../components/ui/Box'
 import type { Size } from '../../hooks/useSize'
 import { GAP } from '../../themes'
 import type { GameOnShow } from './gameOnShow'
@@ -33,7 +33,7 @@ export function MapPanel({
     Math.min(width, hasFacts && !isBeside ? height - STRIP_ROOM : height),
   )
   return (
-    <View style={[styles.stack, isBeside && styles.beside, { width }]}>
+    <Box style={[styles.stack, isBeside && styles.beside, { width }]}>
       <Minimap
         game={game}
         detail={detail}
@@ -55,6 +55,6 @@ export function MapPanel({
           }
         />
       )}
-    </View>
+    </Box>
   )
 }

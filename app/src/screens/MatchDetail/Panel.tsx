@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { ScrollView } from 'react-native'
 import { Graphs } from '../../components/match/Graphs'
 import { LineUps } from '../../components/match/LineUps'
 import { Log } from '../../components/match/Log'
 import { Scoreboard } from '../../components/match/Scoreboard'
+import { Scroll } from '../../components/ui/Scroll'
 import type { MatchTab } from '../../functions/matchLayout'
 import type { Spot } from '../../functions/replay'
 import type { Size } from '../../hooks/useSize'
@@ -71,13 +71,13 @@ export function Panel({
       )
     case 'map':
       return (
-        <ScrollView>
+        <Scroll>
           <MapPanel
             {...onShow}
             width={width}
             height={Math.max(height, SHORTEST_MAP)}
           />
-        </ScrollView>
+        </Scroll>
       )
   }
 }

@@ -2,9 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import uniqBy from 'lodash/uniqBy'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { MatchSections } from '../../components/generic/MatchSections'
 import { QueryNotice } from '../../components/generic/QueryNotice'
+import { Box } from '../../components/ui/Box'
 import { Notice } from '../../components/ui/Notice'
 import { Screen } from '../../components/ui/Screen'
 import { Segmented } from '../../components/ui/Segmented'
@@ -47,7 +47,7 @@ export function ScheduleScreen({
       title={t('common.tabs.schedule')}
       updatedAt={query.dataUpdatedAt}
     >
-      <View style={styles.segments}>
+      <Box style={styles.segments}>
         <Segmented
           options={SEGMENTS.map((value) => ({
             value,
@@ -56,7 +56,7 @@ export function ScheduleScreen({
           value={segment}
           onChange={choose}
         />
-      </View>
+      </Box>
       <MatchSections
         key={segment}
         sections={sections}

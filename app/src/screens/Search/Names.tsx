@@ -2,11 +2,11 @@ import type { SearchReply } from '@lmt/core/api/matches'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { FollowStar } from '../../components/generic/FollowStar'
 import { SectionTitle } from '../../components/generic/SectionTitle'
 import { TeamLogo } from '../../components/generic/TeamLogo'
 import { SearchRow } from '../../components/items/SearchRow'
+import { Box } from '../../components/ui/Box'
 import { Icon } from '../../components/ui/Icon'
 import { teamFacts } from '../../functions/teamFacts'
 import { useLeagueFacts } from '../../hooks/useLeagueFacts'
@@ -21,7 +21,7 @@ export function Names({
   const navigation = useNavigation()
   const leagueFacts = useLeagueFacts()
   return (
-    <View style={styles.names}>
+    <Box style={styles.names}>
       {teams.length > 0 && <SectionTitle title={t('browse.search.teams')} />}
       {teams.map((team) => (
         <SearchRow
@@ -62,6 +62,6 @@ export function Names({
           onPress={() => navigation.navigate('league', { leagueId: league.id })}
         />
       ))}
-    </View>
+    </Box>
   )
 }

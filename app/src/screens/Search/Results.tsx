@@ -2,8 +2,8 @@ import type { SearchReply } from '@lmt/core/api/matches'
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { MatchSections } from '../../components/generic/MatchSections'
+import { Box } from '../../components/ui/Box'
 import { Notice } from '../../components/ui/Notice'
 import { useKeptLive } from '../../hooks/useKeptLive'
 import { Names } from './Names'
@@ -22,12 +22,12 @@ export function Results({ query, found }: Props): ReactNode {
   // Kept at the top, clear of the keyboard.
   if (teams.length + leagues.length + matches.length === 0)
     return (
-      <View>
+      <Box>
         <Notice
           icon='search-off'
           message={t('browse.search.none')}
         />
-      </View>
+      </Box>
     )
 
   return (

@@ -1,7 +1,8 @@
 import { LONGEST_SEARCH } from '@lmt/core/text/search'
 import { useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TextInput, View } from 'react-native'
+import { TextInput } from 'react-native'
+import { Box } from '../../components/ui/Box'
 import { Icon } from '../../components/ui/Icon'
 import { IconButton } from '../../components/ui/IconButton'
 import { useAccent } from '../../hooks/useAccent'
@@ -18,8 +19,8 @@ export function SearchField({ value, onChange }: Props): ReactNode {
   const accent = useAccent()
   const input = useRef<TextInput>(null)
   return (
-    <View style={styles.fieldRow}>
-      <View>
+    <Box style={styles.fieldRow}>
+      <Box>
         <TextInput
           ref={input}
           role='searchbox'
@@ -36,12 +37,12 @@ export function SearchField({ value, onChange }: Props): ReactNode {
           keyboardAppearance='dark'
           style={styles.field}
         />
-        <View style={styles.glass}>
+        <Box style={styles.glass}>
           <Icon
             name='search'
             color={theme.subtext}
           />
-        </View>
+        </Box>
         {value !== '' && (
           <IconButton
             icon='close'
@@ -54,7 +55,7 @@ export function SearchField({ value, onChange }: Props): ReactNode {
             style={styles.clear}
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }

@@ -2,8 +2,8 @@ import type { SearchReply } from '@lmt/core/api/matches'
 import { isSearchable } from '@lmt/core/text/search'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { QueryNotice } from '../../components/generic/QueryNotice'
+import { Box } from '../../components/ui/Box'
 import { Screen } from '../../components/ui/Screen'
 import { useDebounced } from '../../hooks/useDebounced'
 import { useOffline } from '../../hooks/useOffline'
@@ -45,9 +45,9 @@ export function SearchScreen(): ReactNode {
             found={query.data}
           />
         ) : (
-          <View>
+          <Box>
             <QueryNotice query={query} />
-          </View>
+          </Box>
         ))}
     </Screen>
   )

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { colors } from '../../colors'
+import { Box } from '../../components/ui/Box'
 import { Icon } from '../../components/ui/Icon'
 import { Touchable } from '../../components/ui/Touchable'
 import { ACCENTS, theme, type Accent } from '../../themes'
@@ -15,7 +15,7 @@ interface Props {
 export function AccentPicker({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation()
   return (
-    <View
+    <Box
       role='radiogroup'
       aria-label={t('settings.accent.title')}
       style={styles.swatches}
@@ -29,16 +29,16 @@ export function AccentPicker({ value, onChange }: Props): ReactNode {
           onPress={() => onChange(accent)}
           style={styles.swatchTarget}
         >
-          <View style={[styles.swatch, { backgroundColor: colors[accent] }]}>
+          <Box style={[styles.swatch, { backgroundColor: colors[accent] }]}>
             {accent === value && (
               <Icon
                 name='check'
                 color={theme.onColor}
               />
             )}
-          </View>
+          </Box>
         </Touchable>
       ))}
-    </View>
+    </Box>
   )
 }

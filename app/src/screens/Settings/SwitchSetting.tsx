@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Box } from '../../components/ui/Box'
 import { Card } from '../../components/ui/Card'
 import { Text } from '../../components/ui/Text'
 import { Toggle } from '../../components/ui/Toggle'
@@ -15,10 +15,10 @@ interface Props {
 export function SwitchSetting({ title, hint, ...toggle }: Props): ReactNode {
   return (
     <Card style={styles.row}>
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant='strong'>{title}</Text>
         <Text variant='subtext'>{hint}</Text>
-      </View>
+      </Box>
       <Toggle
         label={title}
         {...toggle}

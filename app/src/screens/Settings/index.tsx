@@ -2,13 +2,13 @@ import { TIME_FORMATS } from '@lmt/core/model/follow'
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { WarningCard } from '../../components/cards/WarningCard'
 import { PermissionWarning } from '../../components/generic/PermissionWarning'
 import { Card } from '../../components/ui/Card'
 import { Icon } from '../../components/ui/Icon'
 import { Screen } from '../../components/ui/Screen'
 import { listContent } from '../../components/ui/Screen/styles'
+import { Scroll } from '../../components/ui/Scroll'
 import { Segmented } from '../../components/ui/Segmented'
 import { Text } from '../../components/ui/Text'
 import { Touchable } from '../../components/ui/Touchable'
@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen title={t('common.tabs.settings')}>
-      <ScrollView contentContainerStyle={listContent}>
+      <Scroll contentContainerStyle={listContent}>
         {!isSaved && (
           <WarningCard
             title={t('settings.unsaved.title')}
@@ -110,7 +110,7 @@ export function SettingsScreen(): ReactNode {
             />
           </Card>
         </Touchable>
-      </ScrollView>
+      </Scroll>
     </Screen>
   )
 }

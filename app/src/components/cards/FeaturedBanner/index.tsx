@@ -2,10 +2,10 @@ import type { League } from '@lmt/core/model/series'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { faded } from '../../../colors'
 import { useAccent } from '../../../hooks/useAccent'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
 import { Tag } from '../../ui/Tag'
@@ -32,7 +32,7 @@ export function FeaturedBanner({ league }: { league: League }): ReactNode {
           size={36}
           color={accent}
         />
-        <View style={styles.titles}>
+        <Box style={styles.titles}>
           <Tag
             label={t('live.featured')}
             color={theme.figure}
@@ -43,7 +43,7 @@ export function FeaturedBanner({ league }: { league: League }): ReactNode {
           >
             {league.name}
           </Text>
-        </View>
+        </Box>
         <Icon
           name='chevron-right'
           color={theme.subtext}

@@ -1,10 +1,10 @@
 import type { Side, Team } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useFormat } from '../../../hooks/useFormat'
 import { theme } from '../../../themes'
 import { TeamLogo } from '../../generic/TeamLogo'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
 
@@ -27,12 +27,12 @@ export function TeamLine({
   const format = useFormat()
   const ink = hasLost || !team ? theme.subtext : theme.text
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <TeamLogo
         team={team}
         color={inGame ? theme[inGame.side] : undefined}
       />
-      <View style={[styles.row, styles.grow]}>
+      <Box style={[styles.row, styles.grow]}>
         <Text
           variant='strong'
           color={ink}
@@ -49,7 +49,7 @@ export function TeamLine({
             ▲{format.compact(inGame.lead)}
           </Text>
         )}
-      </View>
+      </Box>
       {inGame && (
         <Text
           bold
@@ -60,7 +60,7 @@ export function TeamLine({
         </Text>
       )}
       {wins !== null && (
-        <View style={styles.winsBox}>
+        <Box style={styles.winsBox}>
           <Text
             bold
             color={ink}
@@ -68,8 +68,8 @@ export function TeamLine({
           >
             {wins}
           </Text>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   )
 }

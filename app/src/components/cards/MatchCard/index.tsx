@@ -5,12 +5,12 @@ import type { Team } from '@lmt/core/model/series'
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { matchPhase, phaseColor } from '../../../functions/matchPhase'
 import { useAccent } from '../../../hooks/useAccent'
 import { useFormat } from '../../../hooks/useFormat'
 import { serverNow } from '../../../services/serverClock'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
 import { Tag } from '../../ui/Tag'
@@ -102,7 +102,7 @@ export const MatchCard = memo(function MatchCard({
         edge={isFollowed ? accent : isLive ? phaseColor(phase) : theme.line}
         style={styles.card}
       >
-        <View style={styles.row}>
+        <Box style={styles.row}>
           {isFollowed && (
             <Icon
               name='star'
@@ -123,10 +123,10 @@ export const MatchCard = memo(function MatchCard({
               color={phaseColor(phase)}
             />
           )}
-        </View>
+        </Box>
         <TeamLine {...a} />
         <TeamLine {...b} />
-        <View style={styles.row}>
+        <Box style={styles.row}>
           <Text
             variant='subtext'
             color={theme.figure}
@@ -141,7 +141,7 @@ export const MatchCard = memo(function MatchCard({
               })}
             </Text>
           )}
-        </View>
+        </Box>
       </Card>
     </Touchable>
   )

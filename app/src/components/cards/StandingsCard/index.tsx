@@ -2,9 +2,9 @@ import type { StandingsGroup } from '@lmt/core/api/matches'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { theme } from '../../../themes'
 import { TeamLogo } from '../../generic/TeamLogo'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
@@ -17,7 +17,7 @@ export function StandingsCard({ group }: { group: StandingsGroup }): ReactNode {
   const navigation = useNavigation()
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <Text
           role='heading'
           variant='strong'
@@ -38,7 +38,7 @@ export function StandingsCard({ group }: { group: StandingsGroup }): ReactNode {
             {t(`browse.event.short.${column}`)}
           </Text>
         ))}
-      </View>
+      </Box>
       {group.standings.map(({ team, ...record }, index) => (
         <Touchable
           key={team.id}

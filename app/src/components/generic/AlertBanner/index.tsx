@@ -2,11 +2,12 @@ import type { Push } from '@lmt/core/api/install'
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, View } from 'react-native'
+import { AccessibilityInfo } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useAccent } from '../../../hooks/useAccent'
 import { useDemoPushes } from '../../../hooks/useDemoPushes'
 import { pushGateway } from '../../../services/push'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
 import { IconButton } from '../../ui/IconButton'
@@ -65,7 +66,7 @@ export function AlertBanner(): ReactNode {
             name='notifications-active'
             color={accent}
           />
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text
               variant='strong'
               numberOfLines={2}
@@ -73,7 +74,7 @@ export function AlertBanner(): ReactNode {
               {push.title}
             </Text>
             <Text variant='subtext'>{t('alerts.liveNow')}</Text>
-          </View>
+          </Box>
         </Touchable>
         <IconButton
           icon='close'

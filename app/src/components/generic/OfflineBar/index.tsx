@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useFormat } from '../../../hooks/useFormat'
 import { useOffline } from '../../../hooks/useOffline'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -19,7 +19,7 @@ export function OfflineBar({
   const isOffline = useOffline()
   if (!useIsFocused() || !isOffline) return null
   return (
-    <View
+    <Box
       role='alert'
       style={styles.bar}
     >
@@ -36,6 +36,6 @@ export function OfflineBar({
           ? t('common.offlineSince', { time: format.time(updatedAt) })
           : t('common.offline')}
       </Text>
-    </View>
+    </Box>
   )
 }

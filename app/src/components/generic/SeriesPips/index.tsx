@@ -1,7 +1,7 @@
 import type { BestOf } from '@lmt/core/model/series'
 import range from 'lodash/range'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Box } from '../../ui/Box'
 import { styles } from './styles'
 
 /** One pip for each win that takes the series. */
@@ -13,13 +13,13 @@ export function SeriesPips({
   bestOf: BestOf
 }): ReactNode {
   return (
-    <View style={styles.pips}>
+    <Box style={styles.pips}>
       {range(Math.floor(bestOf / 2) + 1).map((index) => (
-        <View
+        <Box
           key={index}
           style={[styles.pip, index < wins && styles.won]}
         />
       ))}
-    </View>
+    </Box>
   )
 }

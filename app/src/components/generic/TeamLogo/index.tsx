@@ -1,11 +1,12 @@
 import type { Team } from '@lmt/core/model/series'
 import { useState, type ReactNode } from 'react'
-import { Image, PixelRatio, View } from 'react-native'
+import { Image, PixelRatio } from 'react-native'
 import { faded } from '../../../colors'
 import { monogram } from '../../../functions/teamNames'
 import { useSettings } from '../../../hooks/useSettings'
 import { backendUrl } from '../../../services/backendUrl'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
 
@@ -34,7 +35,7 @@ export function TeamLogo({
   }
   const lettering = { fontSize: size * (letters.length > 2 ? 0.33 : 0.4) }
   return (
-    <View
+    <Box
       aria-hidden
       style={[styles.frame, frame]}
     >
@@ -59,6 +60,6 @@ export function TeamLogo({
           {letters}
         </Text>
       )}
-    </View>
+    </Box>
   )
 }

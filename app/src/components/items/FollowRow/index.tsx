@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { useAccent } from '../../../hooks/useAccent'
 import { useFollows } from '../../../hooks/useFollows'
 import type { Follow } from '../../../services/follows/ledger'
 import { theme } from '../../../themes'
 import { TeamLogo } from '../../generic/TeamLogo'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { IconButton } from '../../ui/IconButton'
 import { Text } from '../../ui/Text'
@@ -39,7 +39,7 @@ export function FollowRow({ follow }: { follow: Follow }): ReactNode {
       onSwipeableClose={() => (isDragged.current = false)}
       onSwipeableOpen={() => unfollow(follow)}
       renderRightActions={() => (
-        <View
+        <Box
           aria-hidden
           style={styles.behind}
         >
@@ -49,7 +49,7 @@ export function FollowRow({ follow }: { follow: Follow }): ReactNode {
           >
             {t('alerts.unfollow')}
           </Text>
-        </View>
+        </Box>
       )}
     >
       <SearchRow

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
-import type { StyleProp, ViewStyle } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
+import type { ViewStyle } from 'react-native'
 import { glyphPaths } from '../../../generated/glyphs'
+import { Path, Svg } from '../../ui/Vector'
 
 interface Props {
   name: string
   size: number
   color: string
-  style?: StyleProp<ViewStyle>
+  style?: Pick<ViewStyle, 'backgroundColor' | 'borderRadius'>
 }
 
 export function Glyph({ name, size, color, style }: Props): ReactNode {

@@ -1,7 +1,7 @@
 import { NO_HERO } from '@lmt/core/model/game'
 import { memo, type ReactNode } from 'react'
-import { View } from 'react-native'
 import { heroIcons } from '../../../generated/heroIcons'
+import { Box } from '../../ui/Box'
 import { Picture } from '../Picture'
 import { UnknownIcon } from '../UnknownIcon'
 import { styles } from './styles'
@@ -21,7 +21,7 @@ export const HeroIcon = memo(function HeroIcon({
 }: Props): ReactNode {
   const source = heroIcons[heroId]
   if (heroId === NO_HERO)
-    return <View style={[styles.empty, { width: size, height: size }]} />
+    return <Box style={[styles.empty, { width: size, height: size }]} />
   if (!source)
     return (
       <UnknownIcon

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
@@ -29,7 +29,7 @@ export function SearchRow({
         style={styles.target}
       >
         {emblem}
-        <View style={styles.titles}>
+        <Box style={styles.titles}>
           <Text
             variant='strong'
             numberOfLines={2}
@@ -44,7 +44,7 @@ export function SearchRow({
               {facts}
             </Text>
           )}
-        </View>
+        </Box>
       </Touchable>
       {star}
     </Card>

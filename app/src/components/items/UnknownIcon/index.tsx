@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
 
@@ -15,7 +15,7 @@ export function UnknownIcon({
   size: number
 }): ReactNode {
   return (
-    <View style={[styles.box, { minWidth: size, height: size }]}>
+    <Box style={[styles.box, { minWidth: size, height: size }]}>
       <Text
         bold
         allowFontScaling={false}
@@ -24,6 +24,6 @@ export function UnknownIcon({
       >
         {id}
       </Text>
-    </View>
+    </Box>
   )
 }

@@ -1,44 +1,57 @@
 import { useId, type ReactNode } from 'react'
-import { ClipPath, G, Path, Rect } from 'react-native-svg'
 import type { ChartPoint } from '../../../functions/chart'
-import { areaPath, linePath, type Plot } from './plot'
+import { theme } from '../../../themes'
+import { Defs, LinearGradient, Path, Stop } from '../../ui/Vector'
+import { curvePaths, type Plot } from './plot'
 
 interface Props {
   runs: ChartPoint[][]
   plot: Plot
-  color: string
-  /** The half of the chart to draw in, so that a lead changes colour where it changes hands. */
-  half: 'above' | 'below'
+  /** A lead changes colour where it changes hands. */
+  isLead: boolean
 }
 
-export function Curve({ runs, plot, color, half }: Props): ReactNode {
+export function Curve({ runs, plot, isLead }: Props): ReactNode {
   const id = useId()
   const zero = plot.y(0)
+  const paint = isLead ? `url(#${id})` : theme.gold
+  const { line, area } = curvePaths(runs, plot)
   return (
     <>
-      <ClipPath id={id}>
-        <Rect
-          x={0}
-          y={half === 'above' ? 0 : zero}
-          width={plot.right + plot.left}
-          height={zero}
-        />
-      </ClipPath>
-      <G clipPath={`url(#${id})`}>
-        <Path
-          d={areaPath(runs, plot)}
-          fill={color}
-          fillOpacity={0.2}
-        />
-        <Path
-          d={linePath(runs, plot)}
-          fill='none'
-          stroke={color}
-          strokeWidth={2}
-          strokeLinejoin='round'
-          strokeLinecap='round'
-        />
-      </G>
+      {isLead && (
+        <Defs>
+          <LinearGradient
+            id={id}
+            gradientUnits='userSpaceOnUse'
+            x1={0}
+            x2={0}
+            y1={zero - 0.5}
+            y2={zero + 0.5}
+          >
+            <Stop
+              offset={0}
+              stopColor={theme.radiant}
+            />
+            <Stop
+              offset={1}
+              stopColor={theme.dire}
+            />
+          </LinearGradient>
+        </Defs>
+      )}
+      <Path
+        d={area}
+        fill={paint}
+        fillOpacity={0.2}
+      />
+      <Path
+        d={line}
+        fill='none'
+        stroke={paint}
+        strokeWidth={2}
+        strokeLinejoin='round'
+        strokeLinecap='round'
+      />
     </>
   )
 }

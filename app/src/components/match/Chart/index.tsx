@@ -2,9 +2,7 @@ import { formatClock } from '@lmt/core/game/clock'
 import { SIDES, type Side } from '@lmt/core/model/series'
 import minBy from 'lodash/minBy'
 import { useMemo, useState, type ReactNode } from 'react'
-import { View } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import Svg, { Circle, Path } from 'react-native-svg'
+import useLatestCallback from 'use-latest-callback'
 import {
   axisLimit,
   gapsBetween,
@@ -14,14 +12,15 @@ import {
 import { useFormat } from '../../../hooks/useFormat'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { GAP, PADDING, theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
+import { Circle, Path, Svg } from '../../ui/Vector'
+import { Scrub } from '../Scrub'
 import { Curve } from './Curve'
 import { Labels } from './Labels'
 import { plotOf, spanOf } from './plot'
 import { HEADING_HEIGHT, styles } from './styles'
-
-const DRAG_FROM = 6
 
 interface Props {
   title: string
@@ -68,21 +67,16 @@ export function Chart({
       ? theme.figure
       : theme[value > 0 ? 'radiant' : 'dire']
 
-  const readAt = ({ x }: { x: number }): void =>
+  const readAt = useLatestCallback((x: number) =>
     setReadMinute(
       minBy(points, ({ atSec }) => Math.abs(plot.x(atSec) - x))?.minute ?? null,
-    )
-  const touch = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_FROM, DRAG_FROM])
-    .onBegin(readAt)
-    .onUpdate(readAt)
-    .onFinalize(() => setReadMinute(null))
+    ),
+  )
 
   const across = (y: number): string => `M${plot.left} ${y}H${plot.right}`
   return (
     <Card style={[styles.card, { width }]}>
-      <View style={styles.heading}>
+      <Box style={styles.heading}>
         <Text
           bold
           dense
@@ -107,85 +101,76 @@ export function Chart({
         >
           {teams ? format.signed(value) : format.whole(value)}
         </Text>
-      </View>
-      <GestureDetector
-        gesture={touch}
-        touchAction='pan-y'
+      </Box>
+      <Box
+        accessible
+        role='img'
+        aria-label={summary}
+        style={size}
       >
-        <View
-          accessible
-          role='img'
-          aria-label={summary}
-          style={size}
-        >
-          <Svg {...size}>
-            <Path
-              d={gaps
-                .map(
-                  ({ fromSec, toSec }) =>
-                    `M${plot.x(fromSec)} ${plot.top}H${plot.x(toSec)}V${plot.bottom}H${plot.x(fromSec)}z`,
-                )
-                .join('')}
-              fill={theme.raised}
-              fillOpacity={0.6}
-            />
-            <Path
-              d={across(plot.top) + across(plot.bottom)}
-              stroke={theme.raised}
-            />
-            <Path
-              d={across(plot.y(0))}
-              stroke={theme.line}
-            />
-            <Curve
-              runs={runs}
-              plot={plot}
-              half='above'
-              color={teams ? theme.radiant : theme.gold}
-            />
-            {teams && (
-              <Curve
-                runs={runs}
-                plot={plot}
-                half='below'
-                color={theme.dire}
-              />
-            )}
-            {marks &&
-              SIDES.map((side) => (
-                <Path
-                  key={side}
-                  d={marks[side]
-                    .map(
-                      (atSec) =>
-                        `M${plot.x(atSec) - 2} ${(side === 'radiant' ? plot.top : plot.bottom) - 3}h4v6h-4z`,
-                    )
-                    .join('')}
-                  fill={theme[side]}
-                />
-              ))}
-            {read && (
-              <Path
-                d={`M${plot.x(read.atSec)} ${plot.top}V${plot.bottom}`}
-                stroke={theme.subtext}
-              />
-            )}
-            {point && (
-              <Circle
-                cx={plot.x(point.atSec)}
-                cy={plot.y(value)}
-                r={3.5}
-                fill={color}
-              />
-            )}
-          </Svg>
-          <Labels
-            plot={plot}
-            gaps={gaps.length > 0 ? gaps : undefined}
-            teams={teams}
+        <Svg {...size}>
+          <Path
+            d={gaps
+              .map(
+                ({ fromSec, toSec }) =>
+                  `M${plot.x(fromSec)} ${plot.top}H${plot.x(toSec)}V${plot.bottom}H${plot.x(fromSec)}z`,
+              )
+              .join('')}
+            fill={theme.raised}
+            fillOpacity={0.6}
           />
-        </View>
-      </GestureDetector>
+          <Path
+            d={across(plot.top) + across(plot.bottom)}
+            stroke={theme.raised}
+          />
+          <Path
+            d={across(plot.y(0))}
+            stroke={theme.line}
+          />
+          <Curve
+            runs={runs}
+            plot={plot}
+            isLead={teams !== undefined}
+          />
+          {marks &&
+            SIDES.map((side) => (
+              <Path
+                key={side}
+                d={marks[side]
+                  .map(
+                    (atSec) =>
+                      `M${plot.x(atSec) - 2} ${(side === 'radiant' ? plot.top : plot.bottom) - 3}h4v6h-4z`,
+                  )
+                  .join('')}
+                fill={theme[side]}
+              />
+            ))}
+          {read && (
+            <Path
+              d={`M${plot.x(read.atSec)} ${plot.top}V${plot.bottom}`}
+              stroke={theme.subtext}
+            />
+          )}
+          {point && (
+            <Circle
+              cx={plot.x(point.atSec)}
+              cy={plot.y(value)}
+              r={3.5}
+              fill={color}
+            />
+          )}
+        </Svg>
+        <Labels
+          plot={plot}
+          gaps={gaps.length > 0 ? gaps : undefined}
+          teams={teams}
+        />
+        <Scrub
+          isInList
+          onMove={readAt}
+          onRelease={() => setReadMinute(null)}
+        />
+      </Box>
     </Card>
   )
 }

@@ -45,19 +45,17 @@ export function plotOf(
   }
 }
 
-/** A run of one point is a line of no length, which a round cap draws as a dot. */
-export const linePath = (runs: ChartPoint[][], { x, y }: Plot): string =>
-  runs
-    .map(
-      (run) =>
-        `M${run.map(({ atSec, value }) => `${x(atSec)} ${y(value)}`).join('L')}h0`,
-    )
-    .join('')
-
-export const areaPath = (runs: ChartPoint[][], plot: Plot): string =>
-  runs
-    .map(
-      (run) =>
-        `${linePath([run], plot)}V${plot.y(0)}H${plot.x(run[0]?.atSec ?? 0)}z`,
-    )
-    .join('')
+/** The line through the runs, and the area between it and the axis. */
+export function curvePaths(
+  runs: ChartPoint[][],
+  { x, y }: Plot,
+): { line: string; area: string } {
+  const paths = { line: '', area: '' }
+  for (const run of runs) {
+    // A run of one point is a line of no length, which a round cap draws as a dot.
+    const line = `M${run.map(({ atSec, value }) => `${x(atSec)} ${y(value)}`).join('L')}h0`
+    paths.line += line
+    paths.area += `${line}V${y(0)}H${x(run[0]?.atSec ?? 0)}z`
+  }
+  return paths
+}

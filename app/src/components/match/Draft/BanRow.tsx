@@ -3,10 +3,12 @@ import clamp from 'lodash/clamp'
 import groupBy from 'lodash/groupBy'
 import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
+import { Scroll } from '../../ui/Scroll'
 import { Text } from '../../ui/Text'
 import { Slot } from './Slot'
 import { styles } from './styles'
@@ -37,7 +39,7 @@ export function BanRow({
     clamp(Math.floor(room / bans.length) - 1, SMALLEST, LARGEST) *
     Math.max(fontScale, 1)
   return (
-    <View
+    <Box
       role='group'
       aria-label={t('match.draft.bans')}
       style={styles.banRow}
@@ -55,15 +57,15 @@ export function BanRow({
           {t('match.draft.noBans')}
         </Text>
       ) : (
-        <ScrollView
+        <Scroll
           horizontal
-          showsHorizontalScrollIndicator={false}
+
           contentContainerStyle={styles.bans}
         >
           {groups.map((group, index) => (
             <Fragment key={index}>
-              {index > 0 && <View style={styles.divider} />}
-              <View style={styles.group}>
+              {index > 0 && <Box style={styles.divider} />}
+              <Box style={styles.group}>
                 {group.map((slot, place) => (
                   <Slot
                     key={place}
@@ -72,11 +74,11 @@ export function BanRow({
                     teams={teams}
                   />
                 ))}
-              </View>
+              </Box>
             </Fragment>
           ))}
-        </ScrollView>
+        </Scroll>
       )}
-    </View>
+    </Box>
   )
 }

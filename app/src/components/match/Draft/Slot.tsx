@@ -2,11 +2,11 @@ import type { DraftSlot } from '@lmt/core/game/draft'
 import { NO_HERO } from '@lmt/core/model/game'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { heroName } from '../../../functions/gameNames'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
+import { Box } from '../../ui/Box'
 import { Named } from '../../ui/Caption'
 import { styles } from './styles'
 
@@ -43,7 +43,7 @@ export function Slot({
         size={size}
       />
       {isNext && (
-        <View
+        <Box
           style={[
             styles.next,
             { width: size, height: size, borderColor: theme[side] },

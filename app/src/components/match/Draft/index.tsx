@@ -3,9 +3,9 @@ import type { GameDetail } from '@lmt/core/model/game'
 import type { Side } from '@lmt/core/model/series'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { BanRow } from './BanRow'
 import { Slot } from './Slot'
@@ -49,9 +49,9 @@ export const Draft = memo(function Draft({
     <>
       {/* While the draft is on, its picks are the match: they never fold away. */}
       {(showsPicks || isDrafting) && (
-        <View style={styles.picks}>
+        <Box style={styles.picks}>
           {picksOf('radiant')}
-          <View
+          <Box
             aria-live='polite'
             style={styles.turn}
           >
@@ -75,9 +75,9 @@ export const Draft = memo(function Draft({
                 </Text>
               </>
             )}
-          </View>
+          </Box>
           {picksOf('dire')}
-        </View>
+        </Box>
       )}
       <BanRow
         board={board}

@@ -2,9 +2,9 @@ import type { Series } from '@lmt/core/model/series'
 import range from 'lodash/range'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useAccent } from '../../../hooks/useAccent'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
 import { styles } from './styles'
@@ -38,7 +38,7 @@ const Choice = memo(function Choice({
       onPress={() => onPick(number)}
       style={styles.target}
     >
-      <View
+      <Box
         style={[
           styles.pill,
           isNarrow && styles.narrow,
@@ -54,7 +54,7 @@ const Choice = memo(function Choice({
         >
           {t('match.gameShort', { number })}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   )
 })
@@ -75,7 +75,7 @@ export function GamePicker({
       ? Math.max(scoreA + scoreB, ...games.map(({ number }) => number))
       : 0
   return (
-    <View
+    <Box
       role='radiogroup'
       style={styles.picker}
     >
@@ -91,6 +91,6 @@ export function GamePicker({
           onPick={onPick}
         />
       ))}
-    </View>
+    </Box>
   )
 }

@@ -4,13 +4,13 @@ import type { Side } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { chartPoint } from '../../../functions/chart'
 import { useFormat } from '../../../hooks/useFormat'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { GAP } from '../../../themes'
 import { Card } from '../../ui/Card'
 import { Notice } from '../../ui/Notice'
+import { Scroll } from '../../ui/Scroll'
 import { Chart } from '../Chart'
 import { styles } from './styles'
 
@@ -57,7 +57,7 @@ export const Graphs = memo(function Graphs({
     ? { width: Math.floor((width - GAP) / 2), height }
     : { width, height: (height - GAP) / 2 }
   return (
-    <ScrollView
+    <Scroll
       style={{ width }}
       contentContainerStyle={styles.graphs}
     >
@@ -84,6 +84,6 @@ export const Graphs = memo(function Graphs({
           />
         )
       })}
-    </ScrollView>
+    </Scroll>
   )
 })

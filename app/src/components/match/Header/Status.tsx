@@ -3,13 +3,13 @@ import type { GameHeader, Series } from '@lmt/core/model/series'
 import { gameHeaderView } from '@lmt/core/views/match'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { matchPhase, phaseColor } from '../../../functions/matchPhase'
 import { useAccent } from '../../../hooks/useAccent'
 import { useFormat } from '../../../hooks/useFormat'
 import { useMomentTime } from '../../../hooks/useMoment'
 import { useTickingClock } from '../../../hooks/useTickingClock'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Tag } from '../../ui/Tag'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -67,7 +67,7 @@ export function Status({ series, game, behind }: StatusProps): ReactNode {
   const hasClock =
     game && phase !== 'between' && (game.status === 'live' || game.clockSec > 0)
   return (
-    <View style={styles.status}>
+    <Box style={styles.status}>
       {hasClock && (
         <Clock
           key={game.id}
@@ -85,6 +85,6 @@ export function Status({ series, game, behind }: StatusProps): ReactNode {
           color={phaseColor(phase)}
         />
       )}
-    </View>
+    </Box>
   )
 }

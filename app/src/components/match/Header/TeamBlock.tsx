@@ -3,11 +3,11 @@ import type { BestOf, Side } from '@lmt/core/model/series'
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useFormat } from '../../../hooks/useFormat'
 import { theme } from '../../../themes'
 import { SeriesPips } from '../../generic/SeriesPips'
 import { TeamLogo } from '../../generic/TeamLogo'
+import { Box } from '../../ui/Box'
 import { Tag } from '../../ui/Tag'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
@@ -63,7 +63,7 @@ export const TeamBlock = memo(function TeamBlock({
           color={hasSide ? theme[side] : undefined}
         />
       )}
-      <View style={styles.names}>
+      <Box style={styles.names}>
         <Text
           bold
           dense
@@ -72,7 +72,7 @@ export const TeamBlock = memo(function TeamBlock({
         >
           {name}
         </Text>
-        <View style={[styles.standing, isRight && styles.mirrored]}>
+        <Box style={[styles.standing, isRight && styles.mirrored]}>
           <SeriesPips
             wins={wins}
             bestOf={bestOf}
@@ -93,8 +93,8 @@ export const TeamBlock = memo(function TeamBlock({
               ▲{format.compact(lead)}
             </Text>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Touchable>
   )
 })

@@ -2,8 +2,8 @@ import { contendersBySide } from '@lmt/core/game/sides'
 import type { Side } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { Status, type StatusProps } from './Status'
@@ -47,9 +47,9 @@ export function Header({
   const wins = { a: contenders.radiant.wins, b: contenders.dire.wins }
   return (
     <Card style={styles.card}>
-      <View style={styles.teams}>
+      <Box style={styles.teams}>
         {teamBlock('radiant')}
-        <View style={styles.score}>
+        <Box style={styles.score}>
           {hasKills ? (
             <>
               <Text
@@ -102,9 +102,9 @@ export function Header({
             game={game}
             behind={behind}
           />
-        </View>
+        </Box>
         {teamBlock('dire')}
-      </View>
+      </Box>
       {children}
     </Card>
   )

@@ -3,12 +3,13 @@ import { NO_HERO, type GameDetail } from '@lmt/core/model/game'
 import { SIDES } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
 import { heroName } from '../../../functions/gameNames'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
+import { Scroll } from '../../ui/Scroll'
 import { Tag } from '../../ui/Tag'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -25,7 +26,7 @@ export function LineUps({ detail, teams, isPinned }: Props): ReactNode {
   const { t } = useTranslation()
   const { picks } = draftBoard(detail, true)
   return (
-    <ScrollView
+    <Scroll
       style={isPinned && styles.pinned}
       contentContainerStyle={styles.sides}
     >
@@ -35,7 +36,7 @@ export function LineUps({ detail, teams, isPinned }: Props): ReactNode {
           edge={theme[side]}
           style={styles.side}
         >
-          <View>
+          <Box>
             <Tag
               label={t(`common.side.${side}`)}
               color={theme[side]}
@@ -47,9 +48,9 @@ export function LineUps({ detail, teams, isPinned }: Props): ReactNode {
             >
               {teams[side].name}
             </Text>
-          </View>
+          </Box>
           {picks[side].map(({ heroId, isNext }, place) => (
-            <View
+            <Box
               key={place}
               accessible
               style={styles.pick}
@@ -74,9 +75,9 @@ export function LineUps({ detail, teams, isPinned }: Props): ReactNode {
                   ? t('match.draft.picking')
                   : heroName(t, heroId ?? NO_HERO)}
               </Text>
-            </View>
+            </Box>
           ))}
-          <View style={styles.roster}>
+          <Box style={styles.roster}>
             {detail.players
               .filter((player) => player.side === side)
               .map(({ slot, name }) => (
@@ -88,9 +89,9 @@ export function LineUps({ detail, teams, isPinned }: Props): ReactNode {
                   {name}
                 </Text>
               ))}
-          </View>
+          </Box>
         </Card>
       ))}
-    </ScrollView>
+    </Scroll>
   )
 }

@@ -5,7 +5,6 @@ import isEqual from 'lodash/isEqual'
 import partition from 'lodash/partition'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { heroName } from '../../../functions/gameNames'
 import { useFormat } from '../../../hooks/useFormat'
 import type { TeamNames } from '../../../hooks/useTeamNames'
@@ -13,6 +12,7 @@ import { theme } from '../../../themes'
 import { Glyph } from '../../items/Glyph'
 import { HeroIcon } from '../../items/HeroIcon'
 import { ItemIcon } from '../../items/ItemIcon'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
@@ -152,7 +152,7 @@ export const LogRow = memo(function LogRow({
         {by ? `${by}\n${clock}` : clock}
       </Text>
       {leadingIcon(entry)}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text
           color={theme.figure}
           numberOfLines={victims ? 1 : 2}
@@ -165,7 +165,7 @@ export const LogRow = memo(function LogRow({
             teams={teams}
           />
         )}
-      </View>
+      </Box>
       {trailingIcon(entry)}
     </Touchable>
   )

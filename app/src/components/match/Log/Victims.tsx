@@ -1,10 +1,10 @@
 import { SIDES, type Side } from '@lmt/core/model/series'
 import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
 
@@ -18,7 +18,7 @@ export function Victims({ heroIds, teams }: Props): ReactNode {
   const { t } = useTranslation()
   const sides = SIDES.filter((side) => heroIds[side].length > 0)
   return (
-    <View style={styles.victims}>
+    <Box style={styles.victims}>
       {sides.map((side, index) => (
         <Fragment key={side}>
           <Text
@@ -42,6 +42,6 @@ export function Victims({ heroIds, teams }: Props): ReactNode {
           ))}
         </Fragment>
       ))}
-    </View>
+    </Box>
   )
 }

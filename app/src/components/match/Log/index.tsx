@@ -9,9 +9,10 @@ import {
   type ReactNode,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, useWindowDimensions, View } from 'react-native'
+import { FlatList, useWindowDimensions } from 'react-native'
 import type { Spot } from '../../../functions/replay'
 import type { TeamNames } from '../../../hooks/useTeamNames'
+import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Notice } from '../../ui/Notice'
 import { Filters, type Filter } from './Filters'
@@ -77,7 +78,7 @@ export const Log = memo(function Log({
   }, [total, toTop])
 
   return (
-    <View style={styles.log}>
+    <Box style={styles.log}>
       <Filters
         chosen={filter}
         onChoose={choose}
@@ -127,6 +128,6 @@ export const Log = memo(function Log({
           style={styles.newer}
         />
       )}
-    </View>
+    </Box>
   )
 })

@@ -3,11 +3,11 @@ import { formatClock } from '@lmt/core/game/clock'
 import type { Player } from '@lmt/core/model/game'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { heroName } from '../../../functions/gameNames'
 import { theme } from '../../../themes'
 import { Glyph } from '../../items/Glyph'
 import { HeroIcon } from '../../items/HeroIcon'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { Countdown } from '../Countdown'
 import { styles } from './styles'
@@ -31,7 +31,7 @@ export function Respawns({
       </Text>
     )
   return dead.map((player) => (
-    <View
+    <Box
       key={playerKey(player)}
       accessible
       role='img'
@@ -48,7 +48,7 @@ export function Respawns({
         color={theme[player.side]}
         format={(seconds) => t('match.map.seconds', { seconds })}
       />
-    </View>
+    </Box>
   ))
 }
 
@@ -62,7 +62,7 @@ export function RoshanTimer({
   const { t } = useTranslation()
   const up = t('match.map.roshanUp')
   return (
-    <View
+    <Box
       accessible
       role='img'
       aria-label={`${t('match.map.roshan')}, ${seconds > 0 ? formatClock(seconds) : up}`}
@@ -88,6 +88,6 @@ export function RoshanTimer({
           {up}
         </Text>
       )}
-    </View>
+    </Box>
   )
 }

@@ -9,12 +9,13 @@ import { SIDES, type GameHeader } from '@lmt/core/model/series'
 import difference from 'lodash/difference'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
 import { heroName } from '../../../functions/gameNames'
 import { runningSince } from '../../../hooks/useMoment'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
+import { Scroll } from '../../ui/Scroll'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
 import { Respawns, RoshanTimer } from './Timers'
@@ -46,13 +47,13 @@ export function MapFacts({ game, detail, teams, form }: Props): ReactNode {
   if (form === 'strip') {
     return (
       <Card style={styles.strip}>
-        <ScrollView
+        <Scroll
           horizontal
-          showsHorizontalScrollIndicator={false}
+
           contentContainerStyle={styles.dead}
         >
           {respawns}
-        </ScrollView>
+        </Scroll>
         {roshan}
       </Card>
     )
@@ -79,7 +80,7 @@ export function MapFacts({ game, detail, teams, form }: Props): ReactNode {
       </Text>
     ))
   const fact = (label: string, value: ReactNode): ReactNode => (
-    <View style={styles.fact}>
+    <Box style={styles.fact}>
       <Text
         dense
         variant='subtext'
@@ -88,7 +89,7 @@ export function MapFacts({ game, detail, teams, form }: Props): ReactNode {
         {label}
       </Text>
       {value}
-    </View>
+    </Box>
   )
   return (
     <Card style={[styles.list, form === 'column' && styles.column]}>

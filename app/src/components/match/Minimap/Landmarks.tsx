@@ -9,11 +9,12 @@ import { MAP_CELLS } from '@lmt/core/model/game'
 import { SIDES } from '@lmt/core/model/series'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View, type ViewStyle } from 'react-native'
+import type { ViewStyle } from 'react-native'
 import { faded } from '../../../colors'
 import { buildingName } from '../../../functions/gameNames'
 import { theme } from '../../../themes'
 import { Glyph } from '../../items/Glyph'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { styles } from './styles'
 
@@ -45,7 +46,7 @@ export const Landmarks = memo(function Landmarks({
   return (
     <>
       {map.landmarks.roshanPit.map((pit) => (
-        <View
+        <Box
           key={pit.x}
           style={[styles.spot, around(pit, SIZES.pit)]}
         >
@@ -54,10 +55,10 @@ export const Landmarks = memo(function Landmarks({
             size={SIZES.pit * scale}
             color={faded(theme.text, isRoshanUp ? 0.6 : 0.18)}
           />
-        </View>
+        </Box>
       ))}
       {SIDES.map((side) => (
-        <View
+        <Box
           key={side}
           style={[
             styles.spot,
@@ -76,7 +77,7 @@ export const Landmarks = memo(function Landmarks({
           name: buildingName(t, key),
         })
         return (
-          <View
+          <Box
             key={key}
             accessible
             role='img'
@@ -101,7 +102,7 @@ export const Landmarks = memo(function Landmarks({
                 color={theme.subtext}
               />
             )}
-          </View>
+          </Box>
         )
       })}
     </>

@@ -1,7 +1,7 @@
 import type { GameMap } from '@lmt/core/maps/maps'
 import { MAP_CELLS } from '@lmt/core/model/game'
 import { memo, type ReactNode } from 'react'
-import Svg, { Path } from 'react-native-svg'
+import { Path, Svg } from '../../ui/Vector'
 import { terrainColors } from './styles'
 
 const AREAS = [

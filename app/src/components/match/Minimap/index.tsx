@@ -6,10 +6,9 @@ import type { GameHeader } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
 import { spreadOut } from '../../../functions/mapMarkers'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { HeroMarker } from './HeroMarker'
 import { Landmarks } from './Landmarks'
@@ -39,8 +38,7 @@ export const Minimap = memo(function Minimap({
   onOpenPlayer,
 }: Props): ReactNode {
   const { t } = useTranslation()
-  const glideMs =
-    useReducedMotion() || speed === 0 ? 0 : Math.max(GLIDE_MS / speed, 400)
+  const glideMs = speed === 0 ? 0 : Math.max(GLIDE_MS / speed, 400)
   const map = mapOf(detail.mapVersion)
   const scale = size / MAP_CELLS
   const markerSize = clamp(Math.round(size / 12), 20, 38)
@@ -55,7 +53,7 @@ export const Minimap = memo(function Minimap({
   )
   const spread = spreadOut(seen, (markerSize * SPACING) / scale)
   return (
-    <View
+    <Box
       role='group'
       aria-label={t('match.tabs.map')}
       style={[styles.map, { width: size, height: size }]}
@@ -87,7 +85,9 @@ export const Minimap = memo(function Minimap({
           <HeroMarker
             // A new size would otherwise glide every hero across the map.
             key={`${playerKey(player)}@${size}`}
-            player={player}
+            playerKey={playerKey(player)}
+            heroId={player.heroId}
+            side={player.side}
             sighting={{ x, y, clockSec: game.clockSec }}
             at={{ x: at.x * scale, y: at.y * scale }}
             size={markerSize}
@@ -96,6 +96,6 @@ export const Minimap = memo(function Minimap({
           />
         )
       })}
-    </View>
+    </Box>
   )
 })

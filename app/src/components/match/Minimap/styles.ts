@@ -33,7 +33,6 @@ export const styles = StyleSheet.create({
   ancient: { borderRadius: 2, transform: [{ rotate: '45deg' }] },
   marker: { position: 'absolute', left: 0, top: 0 },
   ring: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

@@ -4,9 +4,9 @@ import { itemSlots } from '@lmt/core/game/inventory'
 import { NO_ITEM, type Player, type Purchase } from '@lmt/core/model/game'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { itemName } from '../../../functions/gameNames'
 import { ItemIcon } from '../../items/ItemIcon'
+import { Box } from '../../ui/Box'
 import { Named } from '../../ui/Caption'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
@@ -36,7 +36,7 @@ function TimedItem({
       </Text>
     </>
   )
-  if (itemId === NO_ITEM) return <View style={styles.item}>{content}</View>
+  if (itemId === NO_ITEM) return <Box style={styles.item}>{content}</Box>
   return (
     <Named
       name={atSec === null ? item : t('match.item.boughtAt', { item, clock })}
@@ -64,7 +64,7 @@ export const Items = memo(function Items({
       >
         {t('match.player.items')}
       </Text>
-      <View style={styles.slots}>
+      <Box style={styles.slots}>
         {itemSlots({ items, purchases }).map((held, slot) => (
           <TimedItem
             key={slot}
@@ -72,11 +72,11 @@ export const Items = memo(function Items({
             size={42}
           />
         ))}
-      </View>
+      </Box>
       {build.length > 0 && (
         <Text variant='subtext'>{t('match.player.build')}</Text>
       )}
-      <View style={styles.grid}>
+      <Box style={styles.grid}>
         {build.map((purchase, index) => (
           <TimedItem
             key={index}
@@ -84,7 +84,7 @@ export const Items = memo(function Items({
             size={30}
           />
         ))}
-      </View>
+      </Box>
     </Card>
   )
 })

@@ -2,13 +2,13 @@ import { formatClock } from '@lmt/core/game/clock'
 import { KDA_KINDS, type KdaMark } from '@lmt/core/model/game'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
 import { minuteTicks } from '../../../functions/chart'
 import { PADDING, theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Named } from '../../ui/Caption'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
+import { Path, Svg } from '../../ui/Vector'
 import { STAT_COLORS } from '../Scoreboard/Figures'
 import { LANE_LABEL, styles } from './styles'
 
@@ -73,7 +73,7 @@ export function KdaTimeline({ marks, clockSec, width }: Props): ReactNode {
           </Named>
         )
       })}
-      <View
+      <Box
         aria-hidden
         style={styles.axis}
       >
@@ -87,7 +87,7 @@ export function KdaTimeline({ marks, clockSec, width }: Props): ReactNode {
             {minute}′
           </Text>
         ))}
-      </View>
+      </Box>
     </Card>
   )
 }

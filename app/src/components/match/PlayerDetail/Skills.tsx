@@ -5,10 +5,10 @@ import countBy from 'lodash/countBy'
 import sortBy from 'lodash/sortBy'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { colors } from '../../../colors'
 import { skillName } from '../../../functions/gameNames'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Named } from '../../ui/Caption'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
@@ -68,7 +68,7 @@ export const Skills = memo(function Skills({
       {ordered.length < skills.length && (
         <Text variant='subtext'>{t('match.player.skillsUnseen')}</Text>
       )}
-      <View style={styles.grid}>
+      <Box style={styles.grid}>
         {ordered.map(({ abilityId, level }, index) => {
           const { letter, color } = markOf(heroId, abilityId)
           return (
@@ -96,11 +96,11 @@ export const Skills = memo(function Skills({
             </Named>
           )
         })}
-      </View>
+      </Box>
       {learned.map((abilityId) => {
         const { letter, color } = markOf(heroId, abilityId)
         return (
-          <View
+          <Box
             key={abilityId}
             accessible
             style={styles.row}
@@ -124,7 +124,7 @@ export const Skills = memo(function Skills({
                 ? t('match.player.talent')
                 : points[abilityId]}
             </Text>
-          </View>
+          </Box>
         )
       })}
     </Card>

@@ -4,11 +4,11 @@ import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { heroName, playerName } from '../../../functions/gameNames'
 import { useFormat } from '../../../hooks/useFormat'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -53,12 +53,12 @@ export function Summary({ player, game, teamName }: Props): ReactNode {
       edge={theme[player.side]}
       style={styles.summary}
     >
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <HeroIcon
           heroId={player.heroId}
           size={44}
         />
-        <View style={styles.grow}>
+        <Box style={styles.grow}>
           <Text
             role='heading'
             variant='strong'
@@ -76,7 +76,7 @@ export function Summary({ player, game, teamName }: Props): ReactNode {
               teamName,
             ].join(' · ')}
           </Text>
-        </View>
+        </Box>
         <Text
           variant='strong'
           color={theme.subtext}
@@ -102,10 +102,10 @@ export function Summary({ player, game, teamName }: Props): ReactNode {
             {player.assists}
           </Text>
         </Text>
-      </View>
-      <View style={styles.stats}>
+      </Box>
+      <Box style={styles.stats}>
         {stats.map(([label, value]) => (
-          <View
+          <Box
             key={label}
             accessible
             style={styles.stat}
@@ -123,9 +123,9 @@ export function Summary({ player, game, teamName }: Props): ReactNode {
             >
               {value}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
     </Card>
   )
 }

@@ -3,13 +3,14 @@ import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import { useDeferredValue, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
 import { chartPoint } from '../../../functions/chart'
 import { playerName } from '../../../functions/gameNames'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme, TOUCH } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
+import { Box } from '../../ui/Box'
 import { IconButton } from '../../ui/IconButton'
+import { Scroll } from '../../ui/Scroll'
 import { Touchable } from '../../ui/Touchable'
 import { Chart } from '../Chart'
 import { Items } from './Items'
@@ -49,11 +50,11 @@ export function PlayerDetail({
   ]
   const title = t('match.stat.netWorth')
   return (
-    <View
+    <Box
       testID='player-detail'
       style={styles.panel}
     >
-      <View style={styles.switcher}>
+      <Box style={styles.switcher}>
         {players.map((other) => (
           <Touchable
             key={playerKey(other)}
@@ -71,7 +72,7 @@ export function PlayerDetail({
               )}
             />
             {other === player && (
-              <View
+              <Box
                 style={[styles.chosen, { backgroundColor: theme[player.side] }]}
               />
             )}
@@ -82,8 +83,8 @@ export function PlayerDetail({
           label={t('common.close')}
           onPress={() => onOpen(null)}
         />
-      </View>
-      <ScrollView contentContainerStyle={styles.content}>
+      </Box>
+      <Scroll contentContainerStyle={styles.content}>
         <Summary
           player={player}
           game={game}
@@ -115,7 +116,7 @@ export function PlayerDetail({
             />
           </>
         )}
-      </ScrollView>
-    </View>
+      </Scroll>
+    </Box>
   )
 }

@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View, type StyleProp, type ViewStyle } from 'react-native'
+import type { StyleProp, ViewStyle } from 'react-native'
 import { STATS, type Sort } from '../../../functions/scoreboardSort'
 import { useAccent } from '../../../hooks/useAccent'
 import { tapColumn } from '../../../hooks/useScoreboardSort'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
 import { columnWidths, styles } from './styles'
@@ -55,16 +56,16 @@ export const Columns = memo(function Columns({
     )
   }
   return (
-    <View style={styles.columns}>
+    <Box style={styles.columns}>
       {heading('team', t('match.stat.team'), styles.teamColumn)}
-      <View style={[styles.figures, isOneLine && styles.oneLineFigures]}>
+      <Box style={[styles.figures, isOneLine && styles.oneLineFigures]}>
         {STATS.map((stat) =>
           heading(stat, t(`match.statShort.${stat}`), [
             styles.column,
             columnWidths[stat],
           ]),
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 })

@@ -1,9 +1,9 @@
 import type { Player } from '@lmt/core/model/game'
 import { memo, type ReactNode } from 'react'
-import { View } from 'react-native'
 import { STATS, type Sort, type Stat } from '../../../functions/scoreboardSort'
-import { useFormat } from '../../../hooks/useFormat'
+import type { Format } from '../../../hooks/useFormat'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { columnWidths, styles } from './styles'
 
@@ -17,6 +17,7 @@ export const STAT_COLORS: Partial<Record<Stat, string>> = {
 const NARROW_BELOW = 340
 
 interface Props {
+  format: Format
   player: Player
   sorted: Sort['column']
   width: number
@@ -51,14 +52,14 @@ const Figure = memo(function Figure({
 })
 
 export function Figures({
+  format,
   player,
   sorted,
   width,
   isOneLine,
 }: Props): ReactNode {
-  const format = useFormat()
   return (
-    <View style={[styles.figures, isOneLine && styles.oneLineFigures]}>
+    <Box style={[styles.figures, isOneLine && styles.oneLineFigures]}>
       {STATS.map((stat) => (
         <Figure
           key={stat}
@@ -72,6 +73,6 @@ export function Figures({
           isNarrow={width < NARROW_BELOW}
         />
       ))}
-    </View>
+    </Box>
   )
 }

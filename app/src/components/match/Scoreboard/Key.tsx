@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -10,18 +10,18 @@ import { styles } from './styles'
 export const Key = memo(function Key(): ReactNode {
   const { t } = useTranslation()
   const entry = (mark: ReactNode, label: string): ReactNode => (
-    <View style={styles.keyEntry}>
+    <Box style={styles.keyEntry}>
       {mark}
       <Text variant='caption'>{label}</Text>
-    </View>
+    </Box>
   )
   return (
-    <View
+    <Box
       aria-hidden
       style={styles.key}
     >
       {entry(
-        <View style={[styles.ultimate, styles.inKey]} />,
+        <Box style={[styles.ultimate, styles.inKey]} />,
         t('match.scoreboard.ultimateReady'),
       )}
       {entry(
@@ -40,6 +40,6 @@ export const Key = memo(function Key(): ReactNode {
         />,
         t('match.scoreboard.hasAegis'),
       )}
-    </View>
+    </Box>
   )
 })

@@ -1,16 +1,16 @@
 import { playerKey } from '@lmt/core/game/playerKey'
 import { AEGIS_ID } from '@lmt/core/catalogue/items'
 import type { Player } from '@lmt/core/model/game'
+import type { TFunction } from 'i18next'
 import clamp from 'lodash/clamp'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { playerName } from '../../../functions/gameNames'
 import type { Sort } from '../../../functions/scoreboardSort'
-import { useFormat } from '../../../hooks/useFormat'
+import type { Format } from '../../../hooks/useFormat'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
 import { ItemIcon } from '../../items/ItemIcon'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
@@ -20,6 +20,8 @@ import { rowLabel } from './rowLabel'
 import { PORTRAIT, styles } from './styles'
 
 interface Props {
+  t: TFunction
+  format: Format
   player: Player
   sorted: Sort['column']
   /** Of the highest value in the sorted column. */
@@ -42,7 +44,7 @@ const Items = memo(function Items({
   size: number
 }): ReactNode {
   return (
-    <View style={styles.items}>
+    <Box style={styles.items}>
       {items.map((itemId, slot) => (
         <ItemIcon
           key={slot}
@@ -50,11 +52,13 @@ const Items = memo(function Items({
           size={size}
         />
       ))}
-    </View>
+    </Box>
   )
 })
 
 export function Row({
+  t,
+  format,
   player,
   sorted,
   barPercent,
@@ -65,8 +69,6 @@ export function Row({
   isOneLine,
   onOpen,
 }: Props): ReactNode {
-  const { t } = useTranslation()
-  const format = useFormat()
   const isDead = isLive && player.respawnSec > 0
   return (
     <Touchable
@@ -75,10 +77,10 @@ export function Row({
       onPress={() => onOpen(playerKey(player))}
       style={styles.row}
     >
-      <View
+      <Box
         style={[styles.bar, styles[player.side], { width: `${barPercent}%` }]}
       />
-      <View style={styles.portrait}>
+      <Box style={styles.portrait}>
         <HeroIcon
           heroId={player.heroId}
           size={PORTRAIT}
@@ -92,11 +94,11 @@ export function Row({
           />
         )}
         {isLive && player.ultimate === 'ready' && (
-          <View style={styles.ultimate} />
+          <Box style={styles.ultimate} />
         )}
-      </View>
-      <View style={isOneLine ? styles.oneLine : styles.twoLines}>
-        <View style={styles.identity}>
+      </Box>
+      <Box style={isOneLine ? styles.oneLine : styles.twoLines}>
+        <Box style={styles.identity}>
           <Text
             bold
             dense
@@ -113,7 +115,7 @@ export function Row({
             />
           )}
 
-          <View style={styles.purse}>
+          <Box style={styles.purse}>
             <Icon
               name={canBuyBack ? 'autorenew' : 'paid'}
               size={12}
@@ -126,20 +128,21 @@ export function Row({
             >
               {format.whole(player.gold)}
             </Text>
-          </View>
+          </Box>
           <Items
             items={player.items}
             size={clamp(Math.floor(width / 19), 16, 22)}
           />
-        </View>
+        </Box>
 
         <Figures
+          format={format}
           player={player}
           sorted={sorted}
           width={width}
           isOneLine={isOneLine}
         />
-      </View>
+      </Box>
     </Touchable>
   )
 }

@@ -4,17 +4,21 @@ import { TEAM_SIZE } from '@lmt/core/game/draft'
 import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
-import { memo, useDeferredValue, type ReactNode } from 'react'
+import sortBy from 'lodash/sortBy'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
 import { sortPlayers } from '../../../functions/scoreboardSort'
+import { useDebounced } from '../../../hooks/useDebounced'
+import { useFormat } from '../../../hooks/useFormat'
 import { runningSince } from '../../../hooks/useMoment'
 import { useScoreboardSort } from '../../../hooks/useScoreboardSort'
+import { Box } from '../../ui/Box'
+import { Glide } from '../../ui/Glide'
 import { Notice } from '../../ui/Notice'
+import { Scroll } from '../../ui/Scroll'
 import { useDenseScale } from '../../ui/Text/scale'
 import { Columns } from './Columns'
 import { Key } from './Key'
-import { Place } from './Place'
 import { Row } from './Row'
 import { styles } from './styles'
 
@@ -22,6 +26,7 @@ const ROW_HEIGHT = { least: 46, most: 56 }
 /** The column headings and the key. */
 const FRAME_HEIGHT = 56
 const ONE_LINE_FROM = 660
+const SLIDE_MS = 300
 
 interface Props {
   game: GameHeader
@@ -40,6 +45,7 @@ export const Scoreboard = memo(function Scoreboard({
   onOpenPlayer,
 }: Props): ReactNode {
   const { t } = useTranslation()
+  const format = useFormat()
   const sort = useScoreboardSort()
   const fitting = Math.floor(((height ?? 0) - FRAME_HEIGHT) / (2 * TEAM_SIZE))
   const rowHeight = clamp(
@@ -47,8 +53,12 @@ export const Scoreboard = memo(function Scoreboard({
     ROW_HEIGHT.least * useDenseScale(),
     ROW_HEIGHT.most,
   )
-  // Rows slide to their ranks at once. Their order in the tree, which only screen readers follow, can wait.
-  const readingSort = useDeferredValue(sort)
+  const ranked = sortPlayers(players, sort)
+  // Rows slide to their ranks at once. Moving them in the tree, for screen readers, would cut that short.
+  const readingOrder = useDebounced(
+    ranked.map(playerKey).join(),
+    SLIDE_MS + 50,
+  ).split(',')
   if (players.length === 0)
     return (
       <Notice
@@ -57,26 +67,33 @@ export const Scoreboard = memo(function Scoreboard({
       />
     )
 
-  const ranked = sortPlayers(players, sort)
   const barStat = sort.column === 'team' ? 'netWorth' : sort.column
   const highest = Math.max(1, ...players.map((player) => player[barStat]))
   const isOneLine = width >= ONE_LINE_FROM
+  const place = [styles.place, { height: rowHeight }]
   const isLive = game.status === 'live'
   return (
-    <View style={[styles.board, height === undefined && styles.pinned]}>
+    <Box style={[styles.board, height === undefined && styles.pinned]}>
       <Columns
         sort={sort}
         isOneLine={isOneLine}
       />
-      <ScrollView>
-        <View style={{ height: players.length * rowHeight }}>
-          {sortPlayers(players, readingSort).map((player) => (
-            <Place
+      <Scroll>
+        <Box style={{ height: players.length * rowHeight }}>
+          {sortBy(players, (player) =>
+            readingOrder.indexOf(playerKey(player)),
+          ).map((player) => (
+            <Glide
               key={playerKey(player)}
-              rank={ranked.indexOf(player)}
-              height={rowHeight}
+              x={0}
+              y={ranked.indexOf(player) * rowHeight}
+              ms={SLIDE_MS}
+              easing='ease-in-out'
+              style={place}
             >
               <Row
+                t={t}
+                format={format}
                 player={player}
                 sorted={sort.column}
                 barPercent={Math.round(
@@ -90,11 +107,11 @@ export const Scoreboard = memo(function Scoreboard({
                 isOneLine={isOneLine}
                 onOpen={onOpenPlayer}
               />
-            </Place>
+            </Glide>
           ))}
-        </View>
+        </Box>
         {isLive && <Key />}
-      </ScrollView>
-    </View>
+      </Scroll>
+    </Box>
   )
 })

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import type { MatchTab } from '../../../functions/matchLayout'
 import { useAccent } from '../../../hooks/useAccent'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
 import { styles } from './styles'
@@ -22,7 +22,7 @@ export const Tabs = memo(function Tabs({
   const { t } = useTranslation()
   const accent = useAccent()
   return (
-    <View
+    <Box
       role='tablist'
       style={styles.tabs}
     >
@@ -43,10 +43,10 @@ export const Tabs = memo(function Tabs({
             {t(`match.tabs.${tab}`)}
           </Text>
           {tab === chosen && (
-            <View style={[styles.underline, { backgroundColor: accent }]} />
+            <Box style={[styles.underline, { backgroundColor: accent }]} />
           )}
         </Touchable>
       ))}
-    </View>
+    </Box>
   )
 })

@@ -4,12 +4,13 @@ import clamp from 'lodash/clamp'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import Svg, { Circle, Path } from 'react-native-svg'
+import useLatestCallback from 'use-latest-callback'
 import { shareOfClock, type Track } from '../../../functions/track'
 import { useAccent } from '../../../hooks/useAccent'
 import { useSize } from '../../../hooks/useSize'
 import { theme, TOUCH } from '../../../themes'
+import { Circle, Path, Svg } from '../../ui/Vector'
+import { Scrub } from '../Scrub'
 import { styles, THUMB } from './styles'
 
 const MIDDLE = TOUCH / 2
@@ -23,7 +24,8 @@ interface Props {
   /** Only those up to the moment on show: a mark further on would give the game away. */
   events: GameEvent[]
   onSeek(share: number): void
-  onGrip(isGripped: boolean): void
+  onDrag(share: number): void
+  onRelease(): void
 }
 
 /** Fights and Roshan are marked above the line, and fallen buildings below it. */
@@ -33,24 +35,17 @@ export function Slider({
   valueText,
   events,
   onSeek,
-  onGrip,
+  onDrag,
+  onRelease,
 }: Props): ReactNode {
   const { t } = useTranslation()
   const accent = useAccent()
   const [{ width }, onLayout] = useSize()
   const length = Math.max(width - THUMB, 1)
   const x = (at: number): number => Math.round(THUMB / 2 + at * length)
-  const seekTo = (touch: { x: number }): void =>
-    onSeek(clamp((touch.x - THUMB / 2) / length, 0, 1))
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin((touch) => {
-      onGrip(true)
-      seekTo(touch)
-    })
-    .onUpdate(seekTo)
-    .onFinalize(() => onGrip(false))
+  const seekTo = useLatestCallback((touchX: number) =>
+    onDrag(clamp((touchX - THUMB / 2) / length, 0, 1)),
+  )
 
   const ticks = (
     top: number,
@@ -62,82 +57,84 @@ export function Slider({
       .join('')
   const line = (to: number): string => `M${x(0)} ${MIDDLE}H${x(to)}`
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        accessible
-        role='slider'
-        aria-label={t('match.timeline.label')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(share * 100)}
-        aria-valuetext={valueText}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onSeek(
-            clamp(
-              share +
-                (nativeEvent.actionName === 'increment'
-                  ? SPOKEN_STEP
-                  : -SPOKEN_STEP),
-              0,
-              1,
-            ),
-          )
-        }
-        onLayout={onLayout}
-        style={styles.slider}
+    <View
+      accessible
+      role='slider'
+      aria-label={t('match.timeline.label')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(share * 100)}
+      aria-valuetext={valueText}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onSeek(
+          clamp(
+            share +
+              (nativeEvent.actionName === 'increment'
+                ? SPOKEN_STEP
+                : -SPOKEN_STEP),
+            0,
+            1,
+          ),
+        )
+      }
+      onLayout={onLayout}
+      style={styles.slider}
+    >
+      <Svg
+        width='100%'
+        height={TOUCH}
+        strokeLinecap='round'
       >
-        <Svg
-          width='100%'
-          height={TOUCH}
-          strokeLinecap='round'
-        >
+        <Path
+          d={line(1)}
+          stroke={theme.line}
+          strokeWidth={4}
+        />
+        <Path
+          d={line(share)}
+          stroke={accent}
+          strokeWidth={4}
+        />
+        {track.draftShare > 0 && track.draftShare < 1 && (
           <Path
-            d={line(1)}
-            stroke={theme.line}
-            strokeWidth={4}
-          />
-          <Path
-            d={line(share)}
-            stroke={accent}
-            strokeWidth={4}
-          />
-          {track.draftShare > 0 && track.draftShare < 1 && (
-            <Path
-              d={`M${x(track.draftShare)} ${MIDDLE - 2}v4`}
-              stroke={theme.background}
-              strokeWidth={2}
-            />
-          )}
-          <Path
-            d={ticks(MIDDLE - 11, ({ type }) => type === 'teamfight')}
-            stroke={theme.gold}
+            d={`M${x(track.draftShare)} ${MIDDLE - 2}v4`}
+            stroke={theme.background}
             strokeWidth={2}
           />
+        )}
+        <Path
+          d={ticks(MIDDLE - 11, ({ type }) => type === 'teamfight')}
+          stroke={theme.gold}
+          strokeWidth={2}
+        />
+        <Path
+          d={ticks(MIDDLE - 11, ({ type }) => type === 'roshan')}
+          stroke={theme.text}
+          strokeWidth={2}
+        />
+        {SIDES.map((side) => (
           <Path
-            d={ticks(MIDDLE - 11, ({ type }) => type === 'roshan')}
-            stroke={theme.text}
+            key={side}
+            d={ticks(
+              MIDDLE + 6,
+              (event) => event.type === 'building' && event.side === side,
+            )}
+            stroke={theme[side]}
             strokeWidth={2}
           />
-          {SIDES.map((side) => (
-            <Path
-              key={side}
-              d={ticks(
-                MIDDLE + 6,
-                (event) => event.type === 'building' && event.side === side,
-              )}
-              stroke={theme[side]}
-              strokeWidth={2}
-            />
-          ))}
-          <Circle
-            cx={x(share)}
-            cy={MIDDLE}
-            r={THUMB / 2}
-            fill={theme.text}
-          />
-        </Svg>
-      </View>
-    </GestureDetector>
+        ))}
+        <Circle
+          cx={x(share)}
+          cy={MIDDLE}
+          r={THUMB / 2}
+          fill={theme.text}
+        />
+      </Svg>
+      <Scrub
+        onMove={seekTo}
+        onRelease={onRelease}
+      />
+    </View>
   )
 }

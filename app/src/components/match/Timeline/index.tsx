@@ -3,13 +3,14 @@ import type { GameEvent } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import useLatestCallback from 'use-latest-callback'
 import { hornTime } from '../../../functions/replay'
 import { shareOfClock, spotAtShare, type Track } from '../../../functions/track'
 import type { MatchOnShow } from '../../../hooks/useMatchView'
 import type { Replay } from '../../../hooks/useReplay'
 import { serverNow } from '../../../services/serverClock'
 import { SyncControls } from '../../player/SyncControls'
+import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
 import { EdgeButton, PlayButton } from './Buttons'
@@ -71,7 +72,7 @@ export function Timeline({
         : 'play'
   const { startedAt } = game
   const { frozenAt, lagMs } = view.clock
-  const playOrPause = (): void =>
+  const playOrPause = useLatestCallback(() =>
     action === 'replay'
       ? seek({ time: startedAt ?? 0 }, true)
       : seek(
@@ -79,10 +80,15 @@ export function Timeline({
             time: Math.max(frozenAt ?? serverNow() - lagMs, view.revisionTime),
           },
           !isPlaying,
-        )
+        ),
+  )
+  const seekShare = (share: number): void =>
+    share === 1
+      ? view.pickGame(game.number)
+      : seek(spotAtShare(track, share), playhead?.isPlaying)
 
   return (
-    <View style={styles.timeline}>
+    <Box style={styles.timeline}>
       {problem && (
         <Text
           role='alert'
@@ -92,7 +98,7 @@ export function Timeline({
           {t(`match.timeline.${problem}`)}
         </Text>
       )}
-      <View style={styles.controls}>
+      <Box style={styles.controls}>
         <PlayButton
           action={action}
           onPress={playOrPause}
@@ -106,12 +112,12 @@ export function Timeline({
               : formatClock(game.clockSec)
           }
           events={events}
-          onGrip={(isGripped) => setGripped(isGripped ? wanted : null)}
-          onSeek={(share) =>
-            share === 1
-              ? view.pickGame(game.number)
-              : seek(spotAtShare(track, share), playhead?.isPlaying)
-          }
+          onSeek={seekShare}
+          onDrag={(share) => {
+            setGripped(buttons)
+            seekShare(share)
+          }}
+          onRelease={() => setGripped(null)}
         />
         {buttons.speed && (
           <Chip
@@ -131,7 +137,7 @@ export function Timeline({
             onPress={view.goToEdge}
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import type { Session } from '../../../functions/cast/session'
 import { useTrouble } from '../../../hooks/player/useTrouble'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
 
@@ -18,7 +18,7 @@ export function CastCaption({ session, title, details }: Props): ReactNode {
   const { t } = useTranslation()
   const trouble = useTrouble(session)
   return (
-    <View style={styles.caption}>
+    <Box style={styles.caption}>
       <Text
         bold
         dense
@@ -36,6 +36,6 @@ export function CastCaption({ session, title, details }: Props): ReactNode {
       >
         {trouble ? t(`streams.trouble.${trouble}`) : details.join(' · ')}
       </Text>
-    </View>
+    </Box>
   )
 }

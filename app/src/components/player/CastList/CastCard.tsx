@@ -3,13 +3,13 @@ import { castUrls } from '@lmt/core/views/stream'
 import { openURL } from 'expo-linking'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { isOver } from '../../../functions/cast/session'
 import { useCastText } from '../../../hooks/player/useCastText'
 import { useAccent } from '../../../hooks/useAccent'
 import { useOffline } from '../../../hooks/useOffline'
 import { useMatchSession } from '../../../hooks/usePlayer'
 import { LANGUAGE_NAMES } from '../../../resources/languageNames'
+import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
@@ -39,8 +39,8 @@ export function CastCard({ matchId, cast }: Props): ReactNode {
       edge={own ? accent : undefined}
       style={styles.card}
     >
-      <View style={styles.main}>
-        <View style={styles.about}>
+      <Box style={styles.main}>
+        <Box style={styles.about}>
           <Text
             variant='strong'
             numberOfLines={1}
@@ -50,7 +50,7 @@ export function CastCard({ matchId, cast }: Props): ReactNode {
           <Text variant='subtext'>
             {language} · {text.viewers(cast)}
           </Text>
-        </View>
+        </Box>
         {cast.media === 'none' ? (
           <Chip
             role='link'
@@ -60,7 +60,7 @@ export function CastCard({ matchId, cast }: Props): ReactNode {
             onPress={() => void openURL(castUrls(cast.channel).pageUrl)}
           />
         ) : (
-          <View style={styles.modes}>
+          <Box style={styles.modes}>
             {(['watch', 'listen'] as const).map((mode) => (
               <ModeButton
                 key={mode}
@@ -68,14 +68,14 @@ export function CastCard({ matchId, cast }: Props): ReactNode {
                 session={own}
               />
             ))}
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       {/* An expanded video has this chip itself. */}
       {own && (own.mode === 'listen' || own.size === 'docked') && (
-        <View style={styles.sync}>
+        <Box style={styles.sync}>
           <SyncChip session={own} />
-        </View>
+        </Box>
       )}
     </Card>
   )

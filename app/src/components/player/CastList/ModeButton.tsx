@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { qualityUpTo, USUAL_OFFER } from '../../../functions/cast/quality'
 import type { Choice, Session } from '../../../functions/cast/session'
 import { useCastText } from '../../../hooks/player/useCastText'
@@ -8,6 +7,7 @@ import { useAccent } from '../../../hooks/useAccent'
 import { useOffline } from '../../../hooks/useOffline'
 import { usePlayer } from '../../../hooks/usePlayer'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
@@ -45,7 +45,7 @@ export function ModeButton({ choice, session }: Props): ReactNode {
       style={[styles.mode, isOn && { backgroundColor: accent }]}
       onPress={() => play(choice)}
     >
-      <View style={styles.modeName}>
+      <Box style={styles.modeName}>
         <Icon
           name={mode === 'watch' ? 'play-arrow' : 'headphones'}
           size={16}
@@ -57,7 +57,7 @@ export function ModeButton({ choice, session }: Props): ReactNode {
         >
           {t(`streams.${mode}`)}
         </Text>
-      </View>
+      </Box>
       <Text
         variant='caption'
         color={isOn ? ink : undefined}

@@ -3,10 +3,11 @@ import { useLocales } from 'expo-localization'
 import partition from 'lodash/partition'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
 import { orderCasts } from '../../../functions/cast/order'
 import { useSettings } from '../../../hooks/useSettings'
+import { Box } from '../../ui/Box'
 import { Notice } from '../../ui/Notice'
+import { Scroll } from '../../ui/Scroll'
 import { Text } from '../../ui/Text'
 import { CastCard } from './CastCard'
 import { styles } from './styles'
@@ -36,7 +37,7 @@ export function CastList({ matchId, casts }: Props): ReactNode {
     />
   )
   return (
-    <ScrollView contentContainerStyle={styles.list}>
+    <Scroll contentContainerStyle={styles.list}>
       {casts.length === 0 && (
         <Notice
           icon='live-tv'
@@ -45,7 +46,7 @@ export function CastList({ matchId, casts }: Props): ReactNode {
       )}
       {ofMatch.map(cardOf)}
       {ofLeague.length > 0 && (
-        <View style={styles.section}>
+        <Box style={styles.section}>
           <Text
             role='heading'
             variant='strong'
@@ -53,9 +54,9 @@ export function CastList({ matchId, casts }: Props): ReactNode {
             {t('streams.fromLeague')}
           </Text>
           <Text variant='subtext'>{t('streams.fromLeagueNote')}</Text>
-        </View>
+        </Box>
       )}
       {ofLeague.map(cardOf)}
-    </ScrollView>
+    </Scroll>
   )
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { switchTo } from '../../../functions/cast/changes'
 import { USUAL_OFFER } from '../../../functions/cast/quality'
 import { scoreLine } from '../../../functions/cast/scoreLine'
@@ -11,6 +10,7 @@ import { useReturnToMatch } from '../../../hooks/player/useReturnToMatch'
 import { useAccent } from '../../../hooks/useAccent'
 import { useOffline } from '../../../hooks/useOffline'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Icon } from '../../ui/Icon'
 import { IconButton } from '../../ui/IconButton'
@@ -31,7 +31,7 @@ export function AudioBar({ session }: { session: Session }): ReactNode {
   const hasNoAudio = session.playback === 'noAudio'
   const watch = (): void => change(switchTo('watch'))
   return (
-    <View
+    <Box
       role='group'
       aria-label={t('streams.player.bar')}
       style={styles.bar}
@@ -78,6 +78,6 @@ export function AudioBar({ session }: { session: Session }): ReactNode {
         label={t(hasNoAudio ? 'common.close' : 'streams.player.stop')}
         onPress={stop}
       />
-    </View>
+    </Box>
   )
 }

@@ -1,8 +1,8 @@
 import { useSyncExternalStore, type ReactNode } from 'react'
-import { View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { usePlayer } from '../../../hooks/usePlayer'
 import { isAtMatch } from '../../../services/videoRoom'
+import { Box } from '../../ui/Box'
 import { VideoRoom } from '../VideoRoom'
 import { AudioBar } from './AudioBar'
 import { styles } from './styles'
@@ -14,13 +14,13 @@ export function ListenBar(): ReactNode {
   if (!session || (session.mode === 'watch' && hasSlot)) return null
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']}>
-      <View style={styles.dock}>
+      <Box style={styles.dock}>
         {session.mode === 'listen' ? (
           <AudioBar session={session} />
         ) : (
           <VideoRoom isDocked />
         )}
-      </View>
+      </Box>
     </SafeAreaView>
   )
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import type { Session } from '../../../functions/cast/session'
 import { useCastText } from '../../../hooks/player/useCastText'
 import { useListedCast } from '../../../hooks/player/useListedCast'
 import { useReturnToMatch } from '../../../hooks/player/useReturnToMatch'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { Box } from '../../ui/Box'
 import { IconButton } from '../../ui/IconButton'
 import { Touchable } from '../../ui/Touchable'
 import { CastCaption } from '../CastCaption'
@@ -28,7 +28,7 @@ export function MiniControls({ session, width }: Props): ReactNode {
   const expand = useReturnToMatch(session.matchId)
   const cast = useListedCast(session) ?? session.cast
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Touchable
         accessibilityHint={t('streams.player.expand')}
         style={styles.body}
@@ -53,6 +53,6 @@ export function MiniControls({ session, width }: Props): ReactNode {
         label={t('streams.player.close')}
         onPress={stop}
       />
-    </View>
+    </Box>
   )
 }

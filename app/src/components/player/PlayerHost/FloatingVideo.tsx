@@ -1,6 +1,5 @@
 import { useSyncExternalStore, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
@@ -10,6 +9,7 @@ import { useFullScreen } from '../../../hooks/player/useFullScreen'
 import { useReturnToMatch } from '../../../hooks/player/useReturnToMatch'
 import { usePlayer } from '../../../hooks/usePlayer'
 import { videoRoom } from '../../../services/videoRoom'
+import { Box } from '../../ui/Box'
 import { MiniControls } from '../MiniControls'
 import { VideoControls } from '../VideoControls'
 import { CastVideo } from './CastVideo'
@@ -53,7 +53,7 @@ export function FloatingVideo({ session }: { session: Session }): ReactNode {
           <CastVideo session={session} />
         </Animated.View>
         {place && (
-          <View style={styles.controls}>
+          <Box style={styles.controls}>
             {place.isDocked ? (
               <MiniControls
                 session={session}
@@ -62,7 +62,7 @@ export function FloatingVideo({ session }: { session: Session }): ReactNode {
             ) : (
               <VideoControls session={session} />
             )}
-          </View>
+          </Box>
         )}
       </Animated.View>
     </GestureDetector>

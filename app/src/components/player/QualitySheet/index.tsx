@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { showSheet } from '../../../functions/cast/changes'
 import {
   DATA_SAVER_HEIGHT,
@@ -13,6 +12,7 @@ import { useAccent } from '../../../hooks/useAccent'
 import { usePlayer } from '../../../hooks/usePlayer'
 import { useSettings } from '../../../hooks/useSettings'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
@@ -29,7 +29,7 @@ export function QualitySheet({ session }: { session: Session }): ReactNode {
   const chosen = offer && qualityUpTo(offer, maxHeight)?.height
   return (
     <Sheet title={t('streams.quality.title')}>
-      <View role='radiogroup'>
+      <Box role='radiogroup'>
         {offer &&
           qualityChoices(offer).map(({ height, kbps }) => (
             <Touchable
@@ -58,7 +58,7 @@ export function QualitySheet({ session }: { session: Session }): ReactNode {
               <Text variant='subtext'>{text.dataRate(kbps)}</Text>
             </Touchable>
           ))}
-      </View>
+      </Box>
       <Text variant='subtext'>
         {dataSaver
           ? t('streams.quality.capped', { height: DATA_SAVER_HEIGHT })

@@ -5,11 +5,11 @@ import {
   Modal,
   Pressable,
   ScrollView,
-  View,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { showSheet } from '../../../functions/cast/changes'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { Box } from '../../ui/Box'
 import { IconButton } from '../../ui/IconButton'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -48,8 +48,8 @@ export function Sheet({ title, children }: Props): ReactNode {
           { marginTop: top, marginRight: right, marginBottom: bottom },
         ]}
       >
-        <View style={styles.sheet}>
-          <View style={styles.heading}>
+        <Box style={styles.sheet}>
+          <Box style={styles.heading}>
             <Text
               role='heading'
               variant='strong'
@@ -62,14 +62,14 @@ export function Sheet({ title, children }: Props): ReactNode {
               label={t('common.close')}
               onPress={close}
             />
-          </View>
+          </Box>
           <ScrollView
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
-        </View>
+        </Box>
       </KeyboardAvoidingView>
     </Modal>
   )

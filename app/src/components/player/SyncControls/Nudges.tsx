@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { nudge } from '../../../functions/cast/changes'
 import { NUDGE_MS } from '../../../functions/cast/sync'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { styles } from './styles'
 
@@ -12,7 +12,7 @@ export function Nudges({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const { change } = usePlayer()
   return (
-    <View style={styles.nudges}>
+    <Box style={styles.nudges}>
       <Chip
         label={t('streams.sync.less')}
         aria-label={t('streams.sync.lessLabel')}
@@ -24,6 +24,6 @@ export function Nudges({ children }: { children: ReactNode }): ReactNode {
         aria-label={t('streams.sync.moreLabel')}
         onPress={() => change(nudge(NUDGE_MS))}
       />
-    </View>
+    </Box>
   )
 }

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, TextInput, View } from 'react-native'
+import { Platform, TextInput } from 'react-native'
 import { parseClock } from '../../../functions/cast/clock'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -22,7 +23,7 @@ export function ClockField({ remark, onSubmit }: Props): ReactNode {
   return (
     <>
       <Text bold>{t('streams.sync.clock')}</Text>
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <TextInput
           aria-label={t('streams.sync.clock')}
           value={typed}
@@ -44,7 +45,7 @@ export function ClockField({ remark, onSubmit }: Props): ReactNode {
           label={t('streams.sync.short')}
           onPress={submit}
         />
-      </View>
+      </Box>
       <Text
         variant='subtext'
         aria-live='polite'

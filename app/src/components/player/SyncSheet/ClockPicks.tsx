@@ -2,8 +2,8 @@ import { formatClock } from '@lmt/core/game/clock'
 import type { GameHeader } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useTickingClock } from '../../../hooks/useTickingClock'
+import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -30,7 +30,7 @@ export function ClockPicks({ game, onPick }: Props): ReactNode {
       >
         {t('streams.sync.pick')}
       </Text>
-      <View
+      <Box
         role='group'
         aria-label={t('streams.sync.pick')}
         style={styles.row}
@@ -43,7 +43,7 @@ export function ClockPicks({ game, onPick }: Props): ReactNode {
             onPress={() => onPick(shownSec - step)}
           />
         ))}
-      </View>
+      </Box>
     </>
   )
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import {
   holdStats,
   showSheet,
@@ -13,6 +12,7 @@ import { useCastText } from '../../../hooks/player/useCastText'
 import { useAccent } from '../../../hooks/useAccent'
 import { MomentContext } from '../../../hooks/useMoment'
 import { useCastDelay, usePlayer } from '../../../hooks/usePlayer'
+import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
 import { Sheet } from '../Sheet'
@@ -54,7 +54,7 @@ export function SyncSheet({ session }: { session: Session }): ReactNode {
         label={t('streams.sync.hold')}
         onPress={() => finishWith(holdStats)}
       />
-      <View style={styles.outcome}>
+      <Box style={styles.outcome}>
         <Nudges>
           <Text
             bold
@@ -71,7 +71,7 @@ export function SyncSheet({ session }: { session: Session }): ReactNode {
           disabled={delayMs === 0}
           onPress={() => finishWith(stopSyncing)}
         />
-      </View>
+      </Box>
     </Sheet>
   )
 }

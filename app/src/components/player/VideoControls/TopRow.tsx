@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { resize, showSheet, switchTo } from '../../../functions/cast/changes'
 import { qualityUpTo } from '../../../functions/cast/quality'
 import type { Session } from '../../../functions/cast/session'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { IconButton } from '../../ui/IconButton'
 import { Text } from '../../ui/Text'
@@ -18,13 +18,13 @@ export function TopRow({ session }: { session: Session }): ReactNode {
   const isFull = session.size === 'full'
   const height = offer && qualityUpTo(offer, maxHeight)?.height
   return (
-    <View style={styles.top}>
+    <Box style={styles.top}>
       <IconButton
         icon='expand-more'
         label={t('streams.player.shrink')}
         onPress={() => change(resize('docked'))}
       />
-      <View style={styles.title}>
+      <Box style={styles.title}>
         <Text
           bold
           dense
@@ -51,7 +51,7 @@ export function TopRow({ session }: { session: Session }): ReactNode {
             />
           </Touchable>
         )}
-      </View>
+      </Box>
       <IconButton
         icon='headphones'
         label={t('streams.player.toAudio')}
@@ -67,6 +67,6 @@ export function TopRow({ session }: { session: Session }): ReactNode {
         label={t('streams.player.close')}
         onPress={stop}
       />
-    </View>
+    </Box>
   )
 }

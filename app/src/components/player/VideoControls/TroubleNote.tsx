@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 import { reload } from '../../../functions/cast/changes'
 import type { Trouble } from '../../../functions/cast/session'
 import { usePlayer } from '../../../hooks/usePlayer'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
@@ -14,7 +15,7 @@ export function TroubleNote({ trouble }: { trouble: Trouble }): ReactNode {
   const { t } = useTranslation()
   const { change } = usePlayer()
   return (
-    <View
+    <Box
       aria-live='polite'
       style={styles.trouble}
     >
@@ -38,6 +39,6 @@ export function TroubleNote({ trouble }: { trouble: Trouble }): ReactNode {
           onPress={() => change(reload)}
         />
       )}
-    </View>
+    </Box>
   )
 }

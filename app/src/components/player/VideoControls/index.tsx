@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Session } from '../../../functions/cast/session'
 import { isHeld } from '../../../functions/cast/sync'
 import { useTrouble } from '../../../hooks/player/useTrouble'
+import { Box } from '../../ui/Box'
 import { PlayButton } from '../PlayButton'
 import { SyncChip } from '../SyncChip'
 import { styles } from './styles'
@@ -59,7 +60,7 @@ export function VideoControls({ session }: { session: Session }): ReactNode {
         ]}
       >
         <TopRow session={session} />
-        <View style={styles.middle}>
+        <Box style={styles.middle}>
           {trouble ? (
             <TroubleNote trouble={trouble} />
           ) : (
@@ -68,10 +69,10 @@ export function VideoControls({ session }: { session: Session }): ReactNode {
               style={styles.play}
             />
           )}
-        </View>
-        <View style={styles.bottom}>
+        </Box>
+        <Box style={styles.bottom}>
           {!trouble && <SyncChip session={session} />}
-        </View>
+        </Box>
       </View>
     </View>
   )

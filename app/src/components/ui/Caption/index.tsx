@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { theme } from '../../../themes'
+import { Box } from '../Box'
 import { Text } from '../Text'
 import { Touchable, type TouchableProps } from '../Touchable'
 import { styles } from './styles'
@@ -26,10 +27,10 @@ export function CaptionHost({ children }: { children: ReactNode }): ReactNode {
     return () => clearTimeout(timer)
   }, [caption])
   return (
-    <View style={styles.host}>
+    <Box style={styles.host}>
       <CaptionContext value={setCaption}>{children}</CaptionContext>
       {caption && (
-        <View
+        <Box
           style={[
             styles.row,
             {
@@ -46,9 +47,9 @@ export function CaptionHost({ children }: { children: ReactNode }): ReactNode {
           >
             {caption.text}
           </Text>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   )
 }
 

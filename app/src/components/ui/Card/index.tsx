@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react'
-import { View, type ViewProps } from 'react-native'
+import { Box, type BoxProps } from '../Box'
 import { styles } from './styles'
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   /** The colour of a bar on the left edge. */
   edge?: string
 }
 
 export function Card({ edge, style, children, ...props }: Props): ReactNode {
   return (
-    <View
+    <Box
       style={[styles.card, style]}
       {...props}
     >
       {children}
       {edge !== undefined && (
-        <View style={[styles.edge, { backgroundColor: edge }]} />
+        <Box style={[styles.edge, { backgroundColor: edge }]} />
       )}
-    </View>
+    </Box>
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { useAccent } from '../../../hooks/useAccent'
 import { theme } from '../../../themes'
+import { Box } from '../Box'
 import { Icon, type IconName } from '../Icon'
 import { Text } from '../Text'
 import { Touchable, type TouchableProps } from '../Touchable'
@@ -31,7 +31,7 @@ export function Chip({
       style={[styles.target, style]}
       {...props}
     >
-      <View
+      <Box
         style={[styles.pill, filled && { backgroundColor: color ?? accent }]}
       >
         {icon && (
@@ -49,7 +49,7 @@ export function Chip({
         >
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   )
 }

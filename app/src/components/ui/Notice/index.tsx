@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 import { useAccent } from '../../../hooks/useAccent'
 import { theme } from '../../../themes'
+import { Box } from '../Box'
 import { Chip } from '../Chip'
 import { Icon, type IconName } from '../Icon'
 import { Text } from '../Text'
@@ -18,7 +19,7 @@ interface Props {
 export function Notice({ icon, message, action }: Props): ReactNode {
   const accent = useAccent()
   return (
-    <View style={styles.notice}>
+    <Box style={styles.notice}>
       {icon ? (
         <Icon
           name={icon}
@@ -44,6 +45,6 @@ export function Notice({ icon, message, action }: Props): ReactNode {
           onPress={action.onPress}
         />
       )}
-    </View>
+    </Box>
   )
 }

@@ -2,9 +2,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
 import { use, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { OfflineBar } from '../../generic/OfflineBar'
+import { Box } from '../Box'
 import { IconButton } from '../IconButton'
 import { Text } from '../Text'
 import { styles } from './styles'
@@ -43,7 +43,7 @@ export function Screen({
       edges={hasTabBar ? ABOVE_TAB_BAR : undefined}
       style={styles.screen}
     >
-      <View
+      <Box
         style={[
           styles.bar,
           pushed && styles.barWithBack,
@@ -57,7 +57,7 @@ export function Screen({
             onPress={() => navigation.goBack()}
           />
         )}
-        <View style={styles.titles}>
+        <Box style={styles.titles}>
           <Text
             role='heading'
             variant={pushed ? 'strong' : 'title'}
@@ -73,9 +73,9 @@ export function Screen({
               {subtitle}
             </Text>
           )}
-        </View>
+        </Box>
         {actions}
-      </View>
+      </Box>
       <OfflineBar updatedAt={updatedAt} />
       {children}
     </SafeAreaView>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { useAccent } from '../../../hooks/useAccent'
 import { theme } from '../../../themes'
+import { Box } from '../Box'
 import { Text } from '../Text'
 import { Touchable } from '../Touchable'
 import { styles } from './styles'
@@ -19,7 +19,7 @@ export function Segmented<T>({
 }: Props<T>): ReactNode {
   const accent = useAccent()
   return (
-    <View
+    <Box
       role='radiogroup'
       style={styles.track}
     >
@@ -43,6 +43,6 @@ export function Segmented<T>({
           </Touchable>
         )
       })}
-    </View>
+    </Box>
   )
 }

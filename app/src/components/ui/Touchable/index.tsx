@@ -7,8 +7,21 @@ import {
 } from 'react-native'
 import { styles } from './styles'
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Pick<
+  PressableProps,
+  | 'hitSlop'
+  | 'testID'
+  | 'role'
+  | 'aria-label'
+  | 'aria-checked'
+  | 'aria-selected'
+  | 'aria-expanded'
+  | 'accessibilityHint'
+> {
   style?: StyleProp<ViewStyle>
+  disabled?: boolean
+  onPress?(press: { nativeEvent: { pageY: number } }): void
+  children?: ReactNode
 }
 
 /** Anything that can be tapped: a button to screen readers, and it shows the press. */
