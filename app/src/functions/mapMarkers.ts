@@ -1,7 +1,6 @@
 import type { Cell } from '@lmt/core/maps/mapFile'
 import { MAP_CELLS } from '@lmt/core/model/game'
 import clamp from 'lodash/clamp'
-import isEqual from 'lodash/isEqual'
 
 const ROUNDS = 24
 /** In cells: less than a point on any screen. */
@@ -67,7 +66,9 @@ export function createTrail(): (sighting: Sighting) => boolean {
   let last: Sighting | undefined
   let walked = true
   return (sighting) => {
-    if (last && !isEqual(last, sighting)) walked = isWalk(last, sighting)
+    const { x, y, clockSec } = sighting
+    if (last && (last.x !== x || last.y !== y || last.clockSec !== clockSec))
+      walked = isWalk(last, sighting)
     last = sighting
     return walked
   }

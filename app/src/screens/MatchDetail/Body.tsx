@@ -126,7 +126,9 @@ export function Body({
   return (
     <Box style={styles.body}>
       {hasOverview && (
-        <Box style={[styles.stack, { width: overviewWidth }]}>
+        <Box
+          style={[styles.stack, styles.paintedLast, { width: overviewWidth }]}
+        >
           <PlayerSlot matchId={series.id} />
           {isHeaderAside && header}
           {onShow && <Overview {...onShow} />}

@@ -33,7 +33,14 @@ export function MapPanel({
     Math.min(width, hasFacts && !isBeside ? height - STRIP_ROOM : height),
   )
   return (
-    <Box style={[styles.stack, isBeside && styles.beside, { width }]}>
+    <Box
+      style={[
+        styles.stack,
+        styles.paintedLast,
+        isBeside && styles.beside,
+        { width },
+      ]}
+    >
       <Minimap
         game={game}
         detail={detail}

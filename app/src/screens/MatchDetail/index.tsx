@@ -16,49 +16,47 @@ function Match({ matchId }: { matchId: string }): ReactNode {
   const view = useMatchView(matchId)
   const { feed, series, header, detail, track } = view
   return (
-    <CaptionHost>
-      <Screen
-        pushed
-        wide
-        title={series?.league.name ?? t('match.title')}
-        subtitle={
-          series &&
-          [series.stage, t('common.bestOf', { games: series.bestOf })]
-            .filter(Boolean)
-            .join(' · ')
-        }
-        actions={
-          series && (
-            <GamePicker
-              series={series}
-              chosen={view.gameNumber}
-              onPick={view.pickGame}
-            />
-          )
-        }
-        updatedAt={feed.dataUpdatedAt}
-      >
-        <MomentContext value={view.clock}>
-          {series ? (
-            <Body
-              series={series}
-              view={view}
-            />
-          ) : (
-            <QueryNotice query={feed} />
-          )}
-          {header && detail && track && (
-            <Timeline
-              matchId={matchId}
-              view={view}
-              game={header}
-              track={track}
-              events={detail.events}
-            />
-          )}
-        </MomentContext>
-      </Screen>
-    </CaptionHost>
+    <Screen
+      pushed
+      wide
+      title={series?.league.name ?? t('match.title')}
+      subtitle={
+        series &&
+        [series.stage, t('common.bestOf', { games: series.bestOf })]
+          .filter(Boolean)
+          .join(' · ')
+      }
+      actions={
+        series && (
+          <GamePicker
+            series={series}
+            chosen={view.gameNumber}
+            onPick={view.pickGame}
+          />
+        )
+      }
+      updatedAt={feed.dataUpdatedAt}
+    >
+      <MomentContext value={view.clock}>
+        {series ? (
+          <Body
+            series={series}
+            view={view}
+          />
+        ) : (
+          <QueryNotice query={feed} />
+        )}
+        {header && detail && track && (
+          <Timeline
+            matchId={matchId}
+            view={view}
+            game={header}
+            track={track}
+            events={detail.events}
+          />
+        )}
+      </MomentContext>
+    </Screen>
   )
 }
 
@@ -66,9 +64,8 @@ function Match({ matchId }: { matchId: string }): ReactNode {
 export function MatchDetailScreen(): ReactNode {
   const { matchId } = useRoute<RouteProp<RootParams, 'match'>>().params
   return (
-    <Match
-      key={matchId}
-      matchId={matchId}
-    />
+    <CaptionHost key={matchId}>
+      <Match matchId={matchId} />
+    </CaptionHost>
   )
 }

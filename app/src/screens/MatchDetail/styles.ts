@@ -6,6 +6,8 @@ export const styles = StyleSheet.create({
   fill: { flex: 1 },
   aboveHeader: { marginBottom: GAP },
   stack: { gap: GAP },
+  // A browser checks all that it paints after the gliding heroes against each of them.
+  paintedLast: { zIndex: 1 },
   beside: { flexDirection: 'row' },
   overview: { flex: 1, gap: GAP, overflow: 'hidden' },
 })

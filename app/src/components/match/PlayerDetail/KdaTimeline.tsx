@@ -9,7 +9,7 @@ import { Named } from '../../ui/Caption'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { Path, Svg } from '../../ui/Vector'
-import { STAT_COLORS } from '../Scoreboard/Figures'
+import { STAT_COLORS } from '../Scoreboard/Figure'
 import { LANE_LABEL, styles } from './styles'
 
 const LANE_HEIGHT = 20

@@ -7,19 +7,21 @@ import { tapColumn } from '../../../hooks/useScoreboardSort'
 import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
-import { columnWidths, styles } from './styles'
+import { cellsFor } from './cells'
+import { styles } from './styles'
 
 const ARROWS = { desc: '▾', asc: '▴' }
 
 export const Columns = memo(function Columns({
   sort,
-  isOneLine,
+  width,
 }: {
   sort: Sort
-  isOneLine: boolean
+  width: number
 }): ReactNode {
   const { t } = useTranslation()
   const accent = useAccent()
+  const cells = cellsFor(width)
   const heading = (
     column: Sort['column'],
     text: string,
@@ -58,11 +60,11 @@ export const Columns = memo(function Columns({
   return (
     <Box style={styles.columns}>
       {heading('team', t('match.stat.team'), styles.teamColumn)}
-      <Box style={[styles.figures, isOneLine && styles.oneLineFigures]}>
+      <Box style={styles.statColumns}>
         {STATS.map((stat) =>
           heading(stat, t(`match.statShort.${stat}`), [
             styles.column,
-            columnWidths[stat],
+            { width: cells[stat].width },
           ]),
         )}
       </Box>

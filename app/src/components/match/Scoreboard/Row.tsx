@@ -5,19 +5,19 @@ import type { TFunction } from 'i18next'
 import clamp from 'lodash/clamp'
 import { memo, type ReactNode } from 'react'
 import { playerName } from '../../../functions/gameNames'
-import type { Sort } from '../../../functions/scoreboardSort'
+import { STATS, type Sort } from '../../../functions/scoreboardSort'
 import type { Format } from '../../../hooks/useFormat'
 import { theme } from '../../../themes'
-import { HeroIcon } from '../../items/HeroIcon'
 import { ItemIcon } from '../../items/ItemIcon'
 import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
-import { Countdown } from '../Countdown'
-import { Figures } from './Figures'
+import { cellsFor } from './cells'
+import { Figure } from './Figure'
+import { Portrait } from './Portrait'
 import { rowLabel } from './rowLabel'
-import { PORTRAIT, styles } from './styles'
+import { styles } from './styles'
 
 interface Props {
   t: TFunction
@@ -32,7 +32,6 @@ interface Props {
   /** For the respawn countdown. */
   since: number | null
   width: number
-  isOneLine: boolean
   onOpen(playerKey: string): void
 }
 
@@ -66,10 +65,11 @@ export function Row({
   isLive,
   since,
   width,
-  isOneLine,
   onOpen,
 }: Props): ReactNode {
-  const isDead = isLive && player.respawnSec > 0
+  const cells = cellsFor(width)
+  const goldColor = canBuyBack ? theme.gold : theme.subtext
+  // One flat box, so that a poll leaves little to draw and lay out again.
   return (
     <Touchable
       testID='player-row'
@@ -80,69 +80,56 @@ export function Row({
       <Box
         style={[styles.bar, styles[player.side], { width: `${barPercent}%` }]}
       />
-      <Box style={styles.portrait}>
-        <HeroIcon
-          heroId={player.heroId}
-          size={PORTRAIT}
-          dimmed={isDead}
+      <Portrait
+        heroId={player.heroId}
+        respawnSec={isLive ? player.respawnSec : 0}
+        since={since}
+        hasUltimate={isLive && player.ultimate === 'ready'}
+      />
+      <Box style={[styles.owner, cells.owner]}>
+        <Text
+          bold
+          dense
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {playerName(t, player)}
+        </Text>
+        {player.items.includes(AEGIS_ID) && (
+          <Icon
+            name='shield'
+            size={13}
+            color={theme.gold}
+          />
+        )}
+        <Icon
+          name={canBuyBack ? 'autorenew' : 'paid'}
+          size={12}
+          color={goldColor}
         />
-        {isDead && (
-          <Countdown
-            seconds={player.respawnSec}
-            since={since}
-            style={styles.respawn}
-          />
-        )}
-        {isLive && player.ultimate === 'ready' && (
-          <Box style={styles.ultimate} />
-        )}
+        <Text
+          dense
+          variant='caption'
+          color={goldColor}
+          style={styles.gold}
+        >
+          {format.whole(player.gold)}
+        </Text>
+        <Items
+          items={player.items}
+          size={clamp(Math.floor(width / 19), 16, 22)}
+        />
       </Box>
-      <Box style={isOneLine ? styles.oneLine : styles.twoLines}>
-        <Box style={styles.identity}>
-          <Text
-            bold
-            dense
-            numberOfLines={1}
-            style={styles.name}
-          >
-            {playerName(t, player)}
-          </Text>
-          {player.items.includes(AEGIS_ID) && (
-            <Icon
-              name='shield'
-              size={13}
-              color={theme.gold}
-            />
-          )}
-
-          <Box style={styles.purse}>
-            <Icon
-              name={canBuyBack ? 'autorenew' : 'paid'}
-              size={12}
-              color={canBuyBack ? theme.gold : theme.subtext}
-            />
-            <Text
-              dense
-              variant='caption'
-              color={canBuyBack ? theme.gold : theme.subtext}
-            >
-              {format.whole(player.gold)}
-            </Text>
-          </Box>
-          <Items
-            items={player.items}
-            size={clamp(Math.floor(width / 19), 16, 22)}
-          />
-        </Box>
-
-        <Figures
+      {STATS.map((stat) => (
+        <Figure
+          key={stat}
+          stat={stat}
+          value={player[stat]}
+          isSorted={stat === sorted}
           format={format}
-          player={player}
-          sorted={sorted}
-          width={width}
-          isOneLine={isOneLine}
+          style={cells[stat]}
         />
-      </Box>
+      ))}
     </Touchable>
   )
 }

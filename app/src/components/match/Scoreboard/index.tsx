@@ -25,7 +25,6 @@ import { styles } from './styles'
 const ROW_HEIGHT = { least: 46, most: 56 }
 /** The column headings and the key. */
 const FRAME_HEIGHT = 56
-const ONE_LINE_FROM = 660
 const SLIDE_MS = 300
 
 interface Props {
@@ -69,14 +68,13 @@ export const Scoreboard = memo(function Scoreboard({
 
   const barStat = sort.column === 'team' ? 'netWorth' : sort.column
   const highest = Math.max(1, ...players.map((player) => player[barStat]))
-  const isOneLine = width >= ONE_LINE_FROM
   const place = [styles.place, { height: rowHeight }]
   const isLive = game.status === 'live'
   return (
     <Box style={[styles.board, height === undefined && styles.pinned]}>
       <Columns
         sort={sort}
-        isOneLine={isOneLine}
+        width={width}
       />
       <Scroll>
         <Box style={{ height: players.length * rowHeight }}>
@@ -102,9 +100,7 @@ export const Scoreboard = memo(function Scoreboard({
                 canBuyBack={isLive && hasBuyback(player, game.clockSec)}
                 isLive={isLive}
                 since={player.respawnSec > 0 ? runningSince(game) : null}
-
                 width={width}
-                isOneLine={isOneLine}
                 onOpen={onOpenPlayer}
               />
             </Glide>

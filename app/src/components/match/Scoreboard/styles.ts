@@ -4,14 +4,12 @@ import { EDGE, GAP, theme } from '../../../themes'
 
 export const PORTRAIT = 34
 const LEAD_IN = EDGE + 4 + PORTRAIT + 6
-const ONE_LINE_FIGURES = 340
 
 export const styles = StyleSheet.create({
   board: { flex: 1 },
   pinned: { flexGrow: 0, flexBasis: 'auto' },
   columns: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
     height: 30,
     paddingRight: 6,
   },
@@ -20,7 +18,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: EDGE + 4,
   },
-  column: { flexBasis: 0, justifyContent: 'center', alignItems: 'flex-end' },
+  statColumns: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  column: { justifyContent: 'center', alignItems: 'flex-end' },
   place: {
     position: 'absolute',
     left: 0,
@@ -31,9 +30,11 @@ export const styles = StyleSheet.create({
   row: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 6,
-    paddingLeft: EDGE + 4,
+    rowGap: 2,
+    paddingLeft: LEAD_IN,
     paddingRight: 6,
     borderRadius: GAP,
     backgroundColor: theme.card,
@@ -45,6 +46,7 @@ export const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     borderLeftWidth: EDGE,
+    zIndex: -1,
   },
   radiant: {
     backgroundColor: faded(theme.radiant, 0.11),
@@ -55,6 +57,10 @@ export const styles = StyleSheet.create({
     borderLeftColor: theme.dire,
   },
   portrait: {
+    position: 'absolute',
+    left: EDGE + 4,
+    top: '50%',
+    marginTop: -PORTRAIT / 2,
     width: PORTRAIT,
     height: PORTRAIT,
     alignItems: 'center',
@@ -72,23 +78,9 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.teal,
     transform: [{ rotate: '45deg' }],
   },
-  twoLines: { flex: 1, gap: 2 },
-  oneLine: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  identity: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    flexGrow: 1,
-    flexShrink: 1,
-  },
-  name: { fontSize: 13, flexShrink: 1 },
-  purse: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: 2,
-    gap: 2,
-  },
+  owner: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  name: { fontSize: 13, flexShrink: 1, marginRight: 3 },
+  gold: { flexGrow: 1, flexShrink: 0 },
   key: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -99,21 +91,4 @@ export const styles = StyleSheet.create({
   keyEntry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   inKey: { position: 'relative', right: 0, bottom: 0 },
   items: { flexDirection: 'row', gap: 1.5 },
-  figures: { flexDirection: 'row', flexGrow: 1 },
-  oneLineFigures: { flexGrow: 0, width: ONE_LINE_FIGURES },
-  figure: { flexBasis: 0, textAlign: 'right', fontSize: 13 },
-  narrowFigure: { fontSize: 12 },
-})
-
-/** Each column's share of the width, in the heading and the rows alike. */
-export const columnWidths = StyleSheet.create({
-  kills: { flexGrow: 2 },
-  deaths: { flexGrow: 2.9 },
-  assists: { flexGrow: 2.9 },
-  lastHits: { flexGrow: 4.4 },
-  denies: { flexGrow: 3 },
-  netWorth: { flexGrow: 5.4 },
-  gpm: { flexGrow: 4.4 },
-  xpm: { flexGrow: 4.4 },
-  level: { flexGrow: 3.2 },
 })

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react'
+import { HeroIcon } from '../../items/HeroIcon'
+import { Box } from '../../ui/Box'
+import { Countdown } from '../Countdown'
+import { PORTRAIT, styles } from './styles'
+
+interface Props {
+  heroId: number
+  /** 0 while alive. */
+  respawnSec: number
+  since: number | null
+  hasUltimate: boolean
+}
+
+export function Portrait({
+  heroId,
+  respawnSec,
+  since,
+  hasUltimate,
+}: Props): ReactNode {
+  return (
+    <Box style={styles.portrait}>
+      <HeroIcon
+        heroId={heroId}
+        size={PORTRAIT}
+        dimmed={respawnSec > 0}
+      />
+      {respawnSec > 0 && (
+        <Countdown
+          seconds={respawnSec}
+          since={since}
+          style={styles.respawn}
+        />
+      )}
+      {hasUltimate && <Box style={styles.ultimate} />}
+    </Box>
+  )
+}
