@@ -1,7 +1,7 @@
-import { axisLimit, chartPoint, gapsBetween, unbrokenRuns } from './chart'
+import { axisLimit, gapsBetween, unbrokenRuns } from './chart'
 
 const pointsAt = (minutes) =>
-  minutes.map((minute) => chartPoint(minute, 0, 9999))
+  minutes.map((minute) => ({ minute, value: 0, atSec: minute * 60 }))
 
 test('missing minutes are gaps, and so is the time before the game was seen', () => {
   const runs = unbrokenRuns(pointsAt([3, 4, 8, 9]))
@@ -19,5 +19,5 @@ test.each([
   [-10_001, 15_000],
   [95_000, 100_000],
 ])('an axis that holds %d ends at %d', (value, limit) => {
-  expect(axisLimit([chartPoint(1, value, 60)])).toBe(limit)
+  expect(axisLimit([{ minute: 1, value, atSec: 60 }])).toBe(limit)
 })

@@ -5,12 +5,19 @@ export interface ChartPoint {
   value: number
 }
 
-/** The last point is the state now, which is short of its minute. */
-export const chartPoint = (
-  minute: number,
-  value: number,
-  clockSec: number,
-): ChartPoint => ({ minute, value, atSec: Math.min(minute * 60, clockSec) })
+/** One figure at each whole minute before the one under way. */
+export const minutesBefore = <Figure extends string>(
+  minuteNow: number,
+  readings: Record<Figure | 'minute', number>[],
+  figure: Figure,
+): ChartPoint[] =>
+  readings
+    .filter(({ minute }) => minute < minuteNow)
+    .map((reading) => ({
+      minute: reading.minute,
+      atSec: reading.minute * 60,
+      value: reading[figure],
+    }))
 
 /** Runs of points with no minute missing between them. */
 export function unbrokenRuns(points: ChartPoint[]): ChartPoint[][] {
@@ -22,10 +29,13 @@ export function unbrokenRuns(points: ChartPoint[]): ChartPoint[][] {
   return runs
 }
 
+export interface Gap {
+  fromSec: number
+  toSec: number
+}
+
 /** The stretches of the clock with no data, the one before the game was first seen included. */
-export function gapsBetween(
-  runs: ChartPoint[][],
-): { fromSec: number; toSec: number }[] {
+export function gapsBetween(runs: ChartPoint[][]): Gap[] {
   return runs
     .map((run, index) => ({
       fromSec: runs[index - 1]?.at(-1)?.atSec ?? 0,

@@ -24,24 +24,29 @@ export const netWorthDiff = (players: Earner[]): number =>
 export const xpDiff = (players: Earner[], clockSec: number): number =>
   Math.round((radiantLead(players, ({ xpm }) => xpm) * clockSec) / 60) + 0
 
-/** The graph so far. Its last point is the present, which stands in for the minute under way. */
-export function graphWithNow(
-  { graph, players }: Pick<GameDetail, 'graph' | 'players'>,
+/** The present, which stands in for the minute under way. Null before there are heroes. */
+export function graphNow(
+  players: Player[],
   clockSec: number,
-): GraphPoint[] {
+): GraphPoint | null {
   if (
     players.every(
       ({ heroId, netWorth }) => heroId === NO_HERO && netWorth === 0,
     )
   )
-    return []
-  const minute = Math.ceil(clockSec / 60)
-  return [
-    ...graph.filter((point) => point.minute < minute),
-    {
-      minute,
-      netWorthDiff: netWorthDiff(players),
-      xpDiff: xpDiff(players, clockSec),
-    },
-  ]
+    return null
+  return {
+    minute: Math.ceil(clockSec / 60),
+    netWorthDiff: netWorthDiff(players),
+    xpDiff: xpDiff(players, clockSec),
+  }
+}
+
+/** The graph so far, with the present as its last point. */
+export function graphWithNow(
+  { graph, players }: Pick<GameDetail, 'graph' | 'players'>,
+  clockSec: number,
+): GraphPoint[] {
+  const now = graphNow(players, clockSec)
+  return now ? [...graph.filter(({ minute }) => minute < now.minute), now] : []
 }

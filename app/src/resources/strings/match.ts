@@ -124,8 +124,7 @@ export const en = {
     xpDiff: 'Experience',
     empty: 'The graphs start at the horn.',
     noData: 'No data',
-    summary:
-      '{{title}} difference: {{value}}. Above zero, {{radiant}} leads; below, {{dire}}.',
+    legend: 'Above zero, {{radiant}} leads; below, {{dire}}.',
   },
   player: {
     level: 'Level {{level}}',
@@ -291,8 +290,7 @@ export const pt: typeof en = {
     xpDiff: 'Experiência',
     empty: 'Os gráficos começam com a corneta.',
     noData: 'Sem dados',
-    summary:
-      'Diferença de {{title}}: {{value}}. Acima de zero lidera {{radiant}}; abaixo, {{dire}}.',
+    legend: 'Acima de zero lidera {{radiant}}; abaixo, {{dire}}.',
   },
   player: {
     level: 'Nível {{level}}',

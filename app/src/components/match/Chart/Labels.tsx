@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { minuteTicks } from '../../../functions/chart'
+import { minuteTicks, type Gap } from '../../../functions/chart'
 import { useFormat } from '../../../hooks/useFormat'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import type { Plot } from './plot'
 import { styles } from './styles'
@@ -13,7 +14,7 @@ const GAP_LABEL_FROM = 56
 
 interface Props {
   plot: Plot
-  gaps: { fromSec: number; toSec: number }[] | undefined
+  gaps: Gap[]
   teams: TeamNames | undefined
 }
 
@@ -31,7 +32,7 @@ export const Labels = memo(function Labels({
   const signOf = (level: number): string =>
     !teams ? '' : level > 0 ? '+' : '−'
   return (
-    <>
+    <Box style={styles.labels}>
       {levels.map((level) => (
         <Text
           key={level}
@@ -81,7 +82,7 @@ export const Labels = memo(function Labels({
           </Text>
         </>
       )}
-      {gaps?.map(({ fromSec, toSec }) => {
+      {gaps.map(({ fromSec, toSec }) => {
         const width = x(toSec) - x(fromSec)
         return (
           width >= GAP_LABEL_FROM && (
@@ -104,6 +105,6 @@ export const Labels = memo(function Labels({
           )
         )
       })}
-    </>
+    </Box>
   )
 })

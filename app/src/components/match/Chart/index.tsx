@@ -1,7 +1,6 @@
 import { formatClock } from '@lmt/core/game/clock'
-import { SIDES, type Side } from '@lmt/core/model/series'
 import minBy from 'lodash/minBy'
-import { useMemo, useState, type ReactNode } from 'react'
+import { useId, useMemo, useState, type ReactNode } from 'react'
 import useLatestCallback from 'use-latest-callback'
 import {
   axisLimit,
@@ -18,49 +17,64 @@ import { Text } from '../../ui/Text'
 import { Circle, Path, Svg } from '../../ui/Vector'
 import { Scrub } from '../Scrub'
 import { Curve } from './Curve'
+import { Frame, type Marks } from './Frame'
 import { Labels } from './Labels'
 import { plotOf, spanOf } from './plot'
 import { HEADING_HEIGHT, styles } from './styles'
 
 interface Props {
   title: string
-  /** For a screen reader. */
-  summary: string
-  points: ChartPoint[]
+  /** For a screen reader, after the title and the value. */
+  legend?: string
+  /** The whole minutes, which must keep their identity: a poll then redraws only the way from them to `now`. */
+  past: ChartPoint[]
+  now: ChartPoint
   width: number
   height: number
   /** Makes it a chart of a difference: Radiant's lead above the axis, Dire's below. */
   teams?: TeamNames
-  /** When each side razed a building. */
-  marks?: Record<Side, number[]>
+  marks?: Marks
 }
 
 export function Chart({
   title,
-  summary,
-  points,
+  legend = '',
+  past,
+  now,
   width,
   height,
   teams,
   marks,
 }: Props): ReactNode {
   const format = useFormat()
+  const leadPaintId = useId()
   const [readMinute, setReadMinute] = useState<number | null>(null)
   const size = {
     width: width - 2 * PADDING,
     height: height - 2 * GAP - HEADING_HEIGHT,
   }
-  const limit = axisLimit(points)
-  const spanSec = spanOf(points)
+  const pastLimit = useMemo(() => axisLimit(past), [past])
+  const limit = Math.max(pastLimit, axisLimit([now]))
+  const spanSec = spanOf(now.minute)
   const plot = useMemo(
     () => plotOf(limit, spanSec, size.width, size.height, teams !== undefined),
     [limit, spanSec, size.width, size.height, teams],
   )
-  const runs = unbrokenRuns(points)
-  const gaps = gapsBetween(runs)
-  const read = points.find(({ minute }) => minute === readMinute)
-  const point = read ?? points.at(-1)
-  const value = point?.value ?? 0
+  const last = past.at(-1)
+  const afterGap = last?.minute === now.minute - 1 ? null : now
+  const runs = useMemo(
+    () => unbrokenRuns(afterGap ? [...past, afterGap] : past),
+    [past, afterGap],
+  )
+  const gaps = useMemo(() => gapsBetween(runs), [runs])
+
+  const read =
+    readMinute === null
+      ? null
+      : (past.find(({ minute }) => minute === readMinute) ?? now)
+  const { atSec, value } = read ?? now
+  const figure = teams ? format.signed(value) : format.whole(value)
+  const paint = teams ? `url(#${leadPaintId})` : theme.gold
   const color = !teams
     ? theme.gold
     : value === 0
@@ -69,11 +83,11 @@ export function Chart({
 
   const readAt = useLatestCallback((x: number) =>
     setReadMinute(
-      minBy(points, ({ atSec }) => Math.abs(plot.x(atSec) - x))?.minute ?? null,
+      minBy([...past, now], (point) => Math.abs(plot.x(point.atSec) - x))
+        ?.minute ?? null,
     ),
   )
 
-  const across = (y: number): string => `M${plot.left} ${y}H${plot.right}`
   return (
     <Card style={[styles.card, { width }]}>
       <Box style={styles.heading}>
@@ -99,70 +113,50 @@ export function Chart({
           dense
           color={color}
         >
-          {teams ? format.signed(value) : format.whole(value)}
+          {figure}
         </Text>
       </Box>
       <Box
         accessible
         role='img'
-        aria-label={summary}
+        aria-label={`${title}: ${figure}. ${legend}`}
         style={size}
       >
         <Svg {...size}>
-          <Path
-            d={gaps
-              .map(
-                ({ fromSec, toSec }) =>
-                  `M${plot.x(fromSec)} ${plot.top}H${plot.x(toSec)}V${plot.bottom}H${plot.x(fromSec)}z`,
-              )
-              .join('')}
-            fill={theme.raised}
-            fillOpacity={0.6}
-          />
-          <Path
-            d={across(plot.top) + across(plot.bottom)}
-            stroke={theme.raised}
-          />
-          <Path
-            d={across(plot.y(0))}
-            stroke={theme.line}
+          <Frame
+            plot={plot}
+            gaps={gaps}
+            marks={marks}
+            leadPaintId={leadPaintId}
           />
           <Curve
             runs={runs}
             plot={plot}
-            isLead={teams !== undefined}
+            paint={paint}
           />
-          {marks &&
-            SIDES.map((side) => (
-              <Path
-                key={side}
-                d={marks[side]
-                  .map(
-                    (atSec) =>
-                      `M${plot.x(atSec) - 2} ${(side === 'radiant' ? plot.top : plot.bottom) - 3}h4v6h-4z`,
-                  )
-                  .join('')}
-                fill={theme[side]}
-              />
-            ))}
+          {last && !afterGap && (
+            <Curve
+              runs={[[last, now]]}
+              plot={plot}
+              paint={paint}
+            />
+          )}
           {read && (
             <Path
-              d={`M${plot.x(read.atSec)} ${plot.top}V${plot.bottom}`}
+              d={`M${plot.x(atSec)} ${plot.top}V${plot.bottom}`}
               stroke={theme.subtext}
             />
           )}
-          {point && (
-            <Circle
-              cx={plot.x(point.atSec)}
-              cy={plot.y(value)}
-              r={3.5}
-              fill={color}
-            />
-          )}
+          <Circle
+            cx={plot.x(atSec)}
+            cy={plot.y(value)}
+            r={3.5}
+            fill={color}
+          />
         </Svg>
         <Labels
           plot={plot}
-          gaps={gaps.length > 0 ? gaps : undefined}
+          gaps={gaps}
           teams={teams}
         />
         <Scrub

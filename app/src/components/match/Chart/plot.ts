@@ -16,8 +16,8 @@ export interface Plot {
 }
 
 /** Whole minutes, so that the axis holds still between them. */
-export const spanOf = (points: ChartPoint[]): number =>
-  Math.max((points.at(-1)?.minute ?? 0) * 60, SHORTEST_SPAN_SEC)
+export const spanOf = (minuteNow: number): number =>
+  Math.max(minuteNow * 60, SHORTEST_SPAN_SEC)
 
 export function plotOf(
   limit: number,
@@ -39,7 +39,8 @@ export function plotOf(
     bottom,
     limit,
     spanSec,
-    x: (atSec) => round(left + (atSec / spanSec) * (right - left)),
+    // Whole points, so that no seam shows where two stretches of a curve meet.
+    x: (atSec) => Math.round(left + (atSec / spanSec) * (right - left)),
     y: (value) =>
       round(bottom - ((value - lowest) / (limit - lowest)) * (bottom - top)),
   }

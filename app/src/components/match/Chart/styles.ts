@@ -12,8 +12,8 @@ export const styles = StyleSheet.create({
     gap: GAP,
   },
   title: { flex: 1 },
-
-  label: { position: 'absolute', pointerEvents: 'none' },
+  labels: StyleSheet.absoluteFill,
+  label: { position: 'absolute' },
   minute: { width: 40, textAlign: 'center' },
   centred: { textAlign: 'center' },
 })

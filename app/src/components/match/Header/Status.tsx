@@ -1,9 +1,13 @@
 import { formatClock } from '@lmt/core/game/clock'
 import type { GameHeader, Series } from '@lmt/core/model/series'
 import { gameHeaderView } from '@lmt/core/views/match'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { matchPhase, phaseColor } from '../../../functions/matchPhase'
+import {
+  matchPhase,
+  phaseColor,
+  type Phase,
+} from '../../../functions/matchPhase'
 import { useAccent } from '../../../hooks/useAccent'
 import { useFormat } from '../../../hooks/useFormat'
 import { useMomentTime } from '../../../hooks/useMoment'
@@ -34,10 +38,27 @@ function Clock({ game }: { game: GameHeader }): ReactNode {
   )
 }
 
-export function Status({ series, game, behind }: StatusProps): ReactNode {
+const PhaseTag = memo(function PhaseTag({
+  phase,
+  behind,
+}: { phase: Phase } & Pick<StatusProps, 'behind'>): ReactNode {
   const { t } = useTranslation()
-  const format = useFormat()
   const accent = useAccent()
+  return behind && phase === 'live' ? (
+    <Tag
+      label={t(`match.header.${behind}`)}
+      color={accent}
+    />
+  ) : (
+    <Tag
+      label={t(`common.phase.${phase}`)}
+      color={phaseColor(phase)}
+    />
+  )
+})
+
+export function Status({ series, game, behind }: StatusProps): ReactNode {
+  const format = useFormat()
   const time = useMomentTime(series.status === 'live')
   const latest = series.games.at(-1)
   // A later game that has only a result cannot be on show, so this one speaks for the match.
@@ -74,17 +95,10 @@ export function Status({ series, game, behind }: StatusProps): ReactNode {
           game={game}
         />
       )}
-      {behind && phase === 'live' ? (
-        <Tag
-          label={t(`match.header.${behind}`)}
-          color={accent}
-        />
-      ) : (
-        <Tag
-          label={t(`common.phase.${phase}`)}
-          color={phaseColor(phase)}
-        />
-      )}
+      <PhaseTag
+        phase={phase}
+        behind={behind}
+      />
     </Box>
   )
 }

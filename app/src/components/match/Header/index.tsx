@@ -2,10 +2,10 @@ import { contendersBySide } from '@lmt/core/game/sides'
 import type { Side } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
+import { Kills } from './Kills'
 import { Status, type StatusProps } from './Status'
 import { styles } from './styles'
 import { TeamBlock } from './TeamBlock'
@@ -51,42 +51,12 @@ export function Header({
         {teamBlock('radiant')}
         <Box style={styles.score}>
           {hasKills ? (
-            <>
-              <Text
-                dense
-                variant='caption'
-              >
-                {t('match.header.series', wins)}
-              </Text>
-              <Text
-                bold
-                dense
-                aria-label={t('common.card.kills', {
-                  a: game.killsRadiant,
-                  b: game.killsDire,
-                })}
-                color={theme.subtext}
-                style={styles.figures}
-              >
-                <Text
-                  bold
-                  dense
-                  color={theme.radiant}
-                  style={styles.figures}
-                >
-                  {game.killsRadiant}
-                </Text>
-                {' : '}
-                <Text
-                  bold
-                  dense
-                  color={theme.dire}
-                  style={styles.figures}
-                >
-                  {game.killsDire}
-                </Text>
-              </Text>
-            </>
+            <Kills
+              radiant={game.killsRadiant}
+              dire={game.killsDire}
+              radiantWins={wins.a}
+              direWins={wins.b}
+            />
           ) : (
             <Text
               bold

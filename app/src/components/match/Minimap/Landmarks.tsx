@@ -9,7 +9,7 @@ import { MAP_CELLS } from '@lmt/core/model/game'
 import { SIDES } from '@lmt/core/model/series'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { ViewStyle } from 'react-native'
+import { StyleSheet, type ViewStyle } from 'react-native'
 import { faded } from '../../../colors'
 import { buildingName } from '../../../functions/gameNames'
 import { theme } from '../../../themes'
@@ -44,7 +44,7 @@ export const Landmarks = memo(function Landmarks({
     height: cells * scale,
   })
   return (
-    <>
+    <Box style={StyleSheet.absoluteFill}>
       {map.landmarks.roshanPit.map((pit) => (
         <Box
           key={pit.x}
@@ -105,6 +105,6 @@ export const Landmarks = memo(function Landmarks({
           </Box>
         )
       })}
-    </>
+    </Box>
   )
 })

@@ -1,9 +1,9 @@
 import { playerKey } from '@lmt/core/game/playerKey'
 import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
-import { useDeferredValue, type ReactNode } from 'react'
+import { useDeferredValue, useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { chartPoint } from '../../../functions/chart'
+import { minutesBefore } from '../../../functions/chart'
 import { playerName } from '../../../functions/gameNames'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme, TOUCH } from '../../../themes'
@@ -44,11 +44,10 @@ export function PlayerDetail({
   const hasOpened = useDeferredValue(true, false)
   const { clockSec } = game
   const minuteNow = Math.ceil(clockSec / 60)
-  const points = [
-    ...player.netWorthByMinute.filter(({ minute }) => minute < minuteNow),
-    { minute: minuteNow, netWorth: player.netWorth },
-  ]
-  const title = t('match.stat.netWorth')
+  const past = useMemo(
+    () => minutesBefore(minuteNow, player.netWorthByMinute, 'netWorth'),
+    [minuteNow, player.netWorthByMinute],
+  )
   return (
     <Box
       testID='player-detail'
@@ -97,11 +96,13 @@ export function PlayerDetail({
         {hasOpened && (
           <>
             <Chart
-              title={title}
-              summary={`${title} ${player.netWorth}`}
-              points={points.map(({ minute, netWorth }) =>
-                chartPoint(minute, netWorth, clockSec),
-              )}
+              title={t('match.stat.netWorth')}
+              past={past}
+              now={{
+                minute: minuteNow,
+                atSec: clockSec,
+                value: player.netWorth,
+              }}
               width={width}
               height={CHART_HEIGHT}
             />

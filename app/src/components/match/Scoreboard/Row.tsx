@@ -86,7 +86,7 @@ export function Row({
         since={since}
         hasUltimate={isLive && player.ultimate === 'ready'}
       />
-      <Box style={[styles.owner, cells.owner]}>
+      <Box style={cells.owner}>
         <Text
           bold
           dense

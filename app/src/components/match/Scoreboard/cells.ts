@@ -23,12 +23,18 @@ const NARROW_BELOW = 340
 
 /** How a row's width is shared. The figures wrap below an owner that takes a whole line. */
 export interface Cells extends Record<Stat, TextStyle> {
- owner: ViewStyle
+  owner: ViewStyle
 }
 
 const createCells = (isOneLine: boolean, fontSize: number): Cells =>
   StyleSheet.create<Cells>({
-    owner: isOneLine ? { width: 0, flexGrow: 1 } : { width: '100%' },
+    owner: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 3,
+      flexGrow: 1,
+      width: isOneLine ? 0 : '100%',
+    },
     ...mapValues(SHARES, (share): TextStyle => ({
       width: isOneLine
         ? (ONE_LINE.figuresWidth * share) / WHOLE

@@ -5,7 +5,7 @@ import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
 import sortBy from 'lodash/sortBy'
-import { memo, type ReactNode } from 'react'
+import { memo, useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { sortPlayers } from '../../../functions/scoreboardSort'
 import { useDebounced } from '../../../hooks/useDebounced'
@@ -52,6 +52,10 @@ export const Scoreboard = memo(function Scoreboard({
     ROW_HEIGHT.least * useDenseScale(),
     ROW_HEIGHT.most,
   )
+  const place = useMemo(
+    () => [styles.place, { height: rowHeight }],
+    [rowHeight],
+  )
   const ranked = sortPlayers(players, sort)
   // Rows slide to their ranks at once. Moving them in the tree, for screen readers, would cut that short.
   const readingOrder = useDebounced(
@@ -68,7 +72,6 @@ export const Scoreboard = memo(function Scoreboard({
 
   const barStat = sort.column === 'team' ? 'netWorth' : sort.column
   const highest = Math.max(1, ...players.map((player) => player[barStat]))
-  const place = [styles.place, { height: rowHeight }]
   const isLive = game.status === 'live'
   return (
     <Box style={[styles.board, height === undefined && styles.pinned]}>

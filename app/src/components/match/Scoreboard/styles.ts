@@ -38,7 +38,6 @@ export const styles = StyleSheet.create({
     paddingRight: 6,
     borderRadius: GAP,
     backgroundColor: theme.card,
-    overflow: 'hidden',
   },
   bar: {
     position: 'absolute',
@@ -46,6 +45,7 @@ export const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     borderLeftWidth: EDGE,
+    borderRadius: GAP,
     zIndex: -1,
   },
   radiant: {
@@ -78,7 +78,6 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.teal,
     transform: [{ rotate: '45deg' }],
   },
-  owner: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   name: { fontSize: 13, flexShrink: 1, marginRight: 3 },
   gold: { flexGrow: 1, flexShrink: 0 },
   key: {

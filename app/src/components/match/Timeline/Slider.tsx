@@ -1,5 +1,4 @@
 import type { GameEvent } from '@lmt/core/model/game'
-import { SIDES } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,6 +10,7 @@ import { useSize } from '../../../hooks/useSize'
 import { theme, TOUCH } from '../../../themes'
 import { Circle, Path, Svg } from '../../ui/Vector'
 import { Scrub } from '../Scrub'
+import { Marks } from './Marks'
 import { styles, THUMB } from './styles'
 
 const MIDDLE = TOUCH / 2
@@ -28,7 +28,6 @@ interface Props {
   onRelease(): void
 }
 
-/** Fights and Roshan are marked above the line, and fallen buildings below it. */
 export function Slider({
   track,
   share,
@@ -47,14 +46,6 @@ export function Slider({
     onDrag(clamp((touchX - THUMB / 2) / length, 0, 1)),
   )
 
-  const ticks = (
-    top: number,
-    isMarked: (event: GameEvent) => boolean,
-  ): string =>
-    events
-      .filter(isMarked)
-      .map(({ atSec }) => `M${x(shareOfClock(track, atSec))} ${top}v5`)
-      .join('')
   const line = (to: number): string => `M${x(0)} ${MIDDLE}H${x(to)}`
   return (
     <View
@@ -103,27 +94,10 @@ export function Slider({
             strokeWidth={2}
           />
         )}
-        <Path
-          d={ticks(MIDDLE - 11, ({ type }) => type === 'teamfight')}
-          stroke={theme.gold}
-          strokeWidth={2}
+        <Marks
+          events={events}
+          xOfClock={(clockSec) => x(shareOfClock(track, clockSec))}
         />
-        <Path
-          d={ticks(MIDDLE - 11, ({ type }) => type === 'roshan')}
-          stroke={theme.text}
-          strokeWidth={2}
-        />
-        {SIDES.map((side) => (
-          <Path
-            key={side}
-            d={ticks(
-              MIDDLE + 6,
-              (event) => event.type === 'building' && event.side === side,
-            )}
-            stroke={theme[side]}
-            strokeWidth={2}
-          />
-        ))}
         <Circle
           cx={x(share)}
           cy={MIDDLE}

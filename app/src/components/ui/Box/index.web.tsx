@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
-import { styled } from '../web/styled'
+import { createStyler } from '../web/styler'
 import type { BoxProps } from './index'
 
+const styled = createStyler('box')
+
 export function Box(props: BoxProps): ReactNode {
-  const [className, style] = styled('box', props.style)
+  const { className, style } = styled(props.style)
   return (
     <div
       className={className}

@@ -10,7 +10,7 @@ interface Props extends BoxProps {
 export function Card({ edge, style, children, ...props }: Props): ReactNode {
   return (
     <Box
-      style={[styles.card, style]}
+      style={[styles.card, edge !== undefined && styles.clipped, style]}
       {...props}
     >
       {children}

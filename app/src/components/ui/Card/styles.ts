@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
     gap: GAP,
     borderRadius: RADIUS,
     backgroundColor: theme.card,
-    overflow: 'hidden',
   },
+  clipped: { overflow: 'hidden' },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: EDGE },
 })

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
-import { styled } from '../web/styled'
+import { createStyler } from '../web/styler'
 import type { GlideProps } from './index'
+
+const styled = createStyler('box glide')
 
 export function Glide({
   x,
@@ -10,7 +12,7 @@ export function Glide({
   style,
   children,
 }: GlideProps): ReactNode {
-  const [className, inline] = styled('box glide', style)
+  const { className, style: inline } = styled(style)
   return (
     <div
       className={className}

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react'
-import { styled } from '../web/styled'
+import { createStyler } from '../web/styler'
 import type { ScrollProps } from './index'
+
+const down = createStyler('box down')
+const across = createStyler('box across')
+const content = createStyler('box')
 
 export function Scroll({
   style,
@@ -8,19 +12,9 @@ export function Scroll({
   horizontal,
   children,
 }: ScrollProps): ReactNode {
-  const outer = styled(horizontal ? 'box across' : 'box down', style)
-  const inner = styled('box', contentContainerStyle)
   return (
-    <div
-      className={outer[0]}
-      style={outer[1]}
-    >
-      <div
-        className={inner[0]}
-        style={inner[1]}
-      >
-        {children}
-      </div>
+    <div {...(horizontal ? across : down)(style)}>
+      <div {...content(contentContainerStyle)}>{children}</div>
     </div>
   )
 }

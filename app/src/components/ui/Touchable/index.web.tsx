@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
-import { styled } from '../web/styled'
+import { createStyler } from '../web/styler'
 import type { TouchableProps } from './index'
 
+const styled = createStyler('box touchable')
+
 export function Touchable(props: TouchableProps): ReactNode {
-  const [className, style] = styled('box touchable', props.style)
+  const { className, style } = styled(props.style)
   return (
     <button
       type='button'

@@ -62,6 +62,11 @@
     scrollbar-width: none;
   }
 
+  /* Nothing is drawn outside one, and each clip costs a little in every frame. */
+  svg {
+    overflow: visible;
+  }
+
   .glide {
     transition-property: transform;
   }
