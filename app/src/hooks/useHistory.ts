@@ -22,14 +22,14 @@ export function useHistory(
   span: Span | null,
 ): UseQueryResult<Tape> {
   const intervalMs = usePollInterval('match')
-  const covering = useQueryClient()
-    .getQueryCache()
-    .findAll({ queryKey: ['history', matchId] })
-    .map(({ queryKey }) => queryKey[2] as Span | null)
-    .find(
-      (held) => span && held && held.from <= span.from && span.to <= held.to,
-    )
-  const wanted = covering ?? span
+  const cache = useQueryClient().getQueryCache()
+  const wanted =
+    span &&
+    (cache
+      .findAll({ queryKey: ['history', matchId] })
+      .map(({ queryKey }) => queryKey[2] as Span | null)
+      .find((held) => held && held.from <= span.from && span.to <= held.to) ??
+      span)
   return useQuery({
     queryKey: ['history', matchId, wanted],
     queryFn: wanted ? () => downloadHistory(matchId, wanted) : skipToken,

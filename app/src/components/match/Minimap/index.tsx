@@ -1,24 +1,19 @@
-import { playerKey } from '@lmt/core/game/playerKey'
 import { formatClock } from '@lmt/core/game/clock'
 import { mapOf } from '@lmt/core/maps/maps'
-import { MAP_CELLS, NO_HERO, type GameDetail } from '@lmt/core/model/game'
+import type { GameDetail } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
-import clamp from 'lodash/clamp'
-import { memo, type ReactNode } from 'react'
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { spreadOut } from '../../../functions/mapMarkers'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
-import { HeroMarker } from './HeroMarker'
+import { Heroes } from './Heroes'
 import { Landmarks } from './Landmarks'
 import { styles } from './styles'
 import { Terrain } from './Terrain'
 
 /** Half a poll: long enough to read as walking, short enough to show where a hero is now. */
 const GLIDE_MS = 2500
-/** Stacked markers may overlap this much and still be told apart. */
-const SPACING = 0.85
 
 interface Props {
   game: GameHeader
@@ -40,18 +35,12 @@ export const Minimap = memo(function Minimap({
   const { t } = useTranslation()
   const glideMs = speed === 0 ? 0 : Math.max(GLIDE_MS / speed, 400)
   const map = mapOf(detail.mapVersion)
-  const scale = size / MAP_CELLS
-  const markerSize = clamp(Math.round(size / 12), 20, 38)
-
-  const alive = detail.players.filter(
-    ({ heroId, respawnSec }) => heroId !== NO_HERO && respawnSec === 0,
+  // A glide's first frame looks like the last, so heroes set off once the rest of a poll is on screen.
+  const now = useMemo(
+    () => ({ players: detail.players, clockSec: game.clockSec }),
+    [detail.players, game.clockSec],
   )
-  const seen = alive.flatMap((player) =>
-    player.x === null || player.y === null
-      ? []
-      : { player, x: player.x, y: player.y },
-  )
-  const spread = spreadOut(seen, (markerSize * SPACING) / scale)
+  const sighted = useDeferredValue(glideMs > 0 ? now : null)
   return (
     <Box
       role='group'
@@ -79,23 +68,12 @@ export const Minimap = memo(function Minimap({
           ? t('common.phase.draft')
           : t('match.map.at', { clock: formatClock(game.clockSec) })}
       </Text>
-      {seen.map(({ player, x, y }, index) => {
-        const at = spread[index] ?? { x, y }
-        return (
-          <HeroMarker
-            // A new size would otherwise glide every hero across the map.
-            key={`${playerKey(player)}@${size}`}
-            playerKey={playerKey(player)}
-            heroId={player.heroId}
-            side={player.side}
-            sighting={{ x, y, clockSec: game.clockSec }}
-            at={{ x: at.x * scale, y: at.y * scale }}
-            size={markerSize}
-            glideMs={glideMs}
-            onOpen={onOpenPlayer}
-          />
-        )
-      })}
+      <Heroes
+        {...((glideMs > 0 && sighted) || now)}
+        mapSize={size}
+        glideMs={glideMs}
+        onOpen={onOpenPlayer}
+      />
     </Box>
   )
 })

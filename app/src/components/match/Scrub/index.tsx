@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 const DRAG_FROM = 6
 
 /** The callbacks must keep their identity, or the gesture is set up again with every poll. */
-interface Props {
+export interface ScrubProps {
   /** Leaves an upright drag to the list around it. */
   isInList?: boolean
   /** When a finger lands, and as it moves. */
@@ -18,7 +18,7 @@ export const Scrub = memo(function Scrub({
   isInList = false,
   onMove,
   onRelease,
-}: Props): ReactNode {
+}: ScrubProps): ReactNode {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .onBegin(({ x }) => onMove(x))
