@@ -9,6 +9,7 @@ import {
 } from '../tracker/series/match'
 import { nodeKeyOf } from '../tracker/series/schedule'
 import { allMatches, type Tracker } from '../tracker/series/tracker'
+import { packAway } from './packAway'
 import type { Changes, IngestStore, MatchChange } from './storage'
 
 const byId = <Entry extends { id: string }>(
@@ -103,6 +104,11 @@ export function asSaved(tracker: Tracker, now: number): Tracker {
         isOpen(match) ||
         now - Math.max(match.state.time, match.watch.seenAt) < DATES.stale,
     )
-    .map((match) => (match.unsaved ? { ...match, unsaved: null } : match))
+    .map((match) => {
+      const state = isOpen(match) ? match.state : packAway(match.state)
+      return match.unsaved || state !== match.state
+        ? { ...match, state, unsaved: null }
+        : match
+    })
   return { ...tracker, matches: byLeague(matches), removedMatchIds: [] }
 }

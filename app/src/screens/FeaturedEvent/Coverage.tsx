@@ -2,9 +2,7 @@ import type { FeaturedReply } from '@lmt/core/api/matches'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
-import { StandingsCard } from '../../components/cards/StandingsCard'
 import { MatchSections } from '../../components/generic/MatchSections'
-import { SectionTitle } from '../../components/generic/SectionTitle'
 import { Box } from '../../components/ui/Box'
 import { Notice } from '../../components/ui/Notice'
 import { listContent } from '../../components/ui/Screen/styles'
@@ -14,6 +12,7 @@ import { useDaySections } from '../../hooks/useDaySections'
 import { serverNow } from '../../services/serverClock'
 import { COLUMN_WIDTH } from '../../themes'
 import { FollowEvent } from './FollowEvent'
+import { Standings } from './Standings'
 import { styles } from './styles'
 
 /** The tables sit above the matches on a phone, and beside them where there is room. */
@@ -30,15 +29,7 @@ export function Coverage({
   const overview = (
     <Box style={styles.overview}>
       <FollowEvent league={league} />
-      {groups.length > 0 && (
-        <SectionTitle title={t('browse.event.standings')} />
-      )}
-      {groups.map((group) => (
-        <StandingsCard
-          key={group.name}
-          group={group}
-        />
-      ))}
+      {groups.length > 0 && <Standings groups={groups} />}
     </Box>
   )
   return (

@@ -10,7 +10,7 @@ import { Card } from '../../components/ui/Card'
 import { Icon } from '../../components/ui/Icon'
 import { Notice } from '../../components/ui/Notice'
 import { Screen } from '../../components/ui/Screen'
-import { listContent } from '../../components/ui/Screen/styles'
+import { LIST_WINDOW, listContent } from '../../components/ui/Screen/styles'
 import { Tag } from '../../components/ui/Tag'
 import { Text } from '../../components/ui/Text'
 import { Touchable } from '../../components/ui/Touchable'
@@ -105,6 +105,7 @@ export function LiveScreen(): ReactNode {
             <QueryNotice query={query} />
           )
         }
+        windowSize={LIST_WINDOW}
         contentContainerStyle={listContent}
       />
     </Screen>

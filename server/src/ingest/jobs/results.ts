@@ -19,7 +19,7 @@ export function resultsJob({ source, pollMs, isCatchingUp }: JobOptions): Job {
     retry: 1,
     async fetch(tracker, now) {
       const awaited = allMatches(tracker)
-        .filter(({ state }) => state.game !== null || !isCatchingUp)
+        .filter(({ state }) => !isCatchingUp || state.game !== null)
         .sort((a, b) => b.state.series.scheduledAt - a.state.series.scheduledAt)
         .flatMap(awaitedGames)
         .map((game) => ({

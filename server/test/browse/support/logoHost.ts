@@ -1,16 +1,19 @@
-import { createServer } from 'node:http'
+import { createServer, type ServerResponse } from 'node:http'
 import sharp from 'sharp'
 import { listenOnLoopback } from '../../support/loopback'
 
-export const picture = (width, height) =>
+type Reply = Buffer | ((response: ServerResponse) => unknown)
+
+export const picture = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 4, background: '#a172f8' } })
     .png()
     .toBuffer()
 
 /** An image host on loopback. `serve` takes bytes or a handler, and gives their URL. */
 export async function startLogoHost() {
-  const files = []
-  const fileAt = (address) => files[new URL(address, url).pathname.slice(1)]
+  const files: { reply: Reply; hits: number }[] = []
+  const fileAt = (address = '') =>
+    files[Number(new URL(address, url).pathname.slice(1))]!
   const server = createServer((request, response) => {
     const file = fileAt(request.url)
     file.hits++
@@ -20,8 +23,8 @@ export async function startLogoHost() {
   const { url } = await listenOnLoopback(server)
   return {
     url,
-    serve: (reply) => `${url}/${files.push({ reply, hits: 0 }) - 1}`,
-    hits: (address) => fileAt(address).hits,
+    serve: (reply: Reply) => `${url}/${files.push({ reply, hits: 0 }) - 1}`,
+    hits: (address: string) => fileAt(address).hits,
     close: () =>
       new Promise((resolve) => server.close(resolve).closeAllConnections()),
   }

@@ -40,6 +40,17 @@ test('a winner that comes late is filled in', () => {
   expect(league.summary).toEqual(['finished 0-1'])
 })
 
+test('a closed match keeps its whole game, also through a late result', () => {
+  const league = new League().poll(running)
+  const detail = () => allMatches(league.tracker)[0]!.state.game
+  const played = detail()
+  expect(played).toMatchObject({ id: '1' })
+  league.pollFor(2 * HOUR_MS)
+  expect(detail()).toEqual(played)
+  league.result(1, 'dire')
+  expect(detail()).toEqual(played)
+})
+
 test('neither an outage nor an unreadable entry counts as absence', () => {
   const league = new League()
     .poll(running)

@@ -4,7 +4,7 @@ import { SectionList, type SectionListProps } from 'react-native'
 import { isFollowedMatch } from '../../../functions/followedMatch'
 import { useFollows } from '../../../hooks/useFollows'
 import { MatchCard } from '../../cards/MatchCard'
-import { listContent } from '../../ui/Screen/styles'
+import { LIST_WINDOW, listContent } from '../../ui/Screen/styles'
 import { SectionTitle } from '../SectionTitle'
 
 export interface MatchSection {
@@ -39,6 +39,7 @@ export function MatchSections({
         />
       )}
       stickySectionHeadersEnabled
+      windowSize={LIST_WINDOW}
       contentContainerStyle={listContent}
       {...props}
     />

@@ -2,7 +2,7 @@ import { formatClock } from '@lmt/core/game/clock'
 import { mapOf } from '@lmt/core/maps/maps'
 import type { GameDetail } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
@@ -35,12 +35,6 @@ export const Minimap = memo(function Minimap({
   const { t } = useTranslation()
   const glideMs = speed === 0 ? 0 : Math.max(GLIDE_MS / speed, 400)
   const map = mapOf(detail.mapVersion)
-  // A glide's first frame looks like the last, so heroes set off once the rest of a poll is on screen.
-  const now = useMemo(
-    () => ({ players: detail.players, clockSec: game.clockSec }),
-    [detail.players, game.clockSec],
-  )
-  const sighted = useDeferredValue(glideMs > 0 ? now : null)
   return (
     <Box
       role='group'
@@ -69,7 +63,8 @@ export const Minimap = memo(function Minimap({
           : t('match.map.at', { clock: formatClock(game.clockSec) })}
       </Text>
       <Heroes
-        {...((glideMs > 0 && sighted) || now)}
+        players={detail.players}
+        clockSec={game.clockSec}
         mapSize={size}
         glideMs={glideMs}
         onOpen={onOpenPlayer}

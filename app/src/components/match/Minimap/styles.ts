@@ -43,10 +43,11 @@ export const styles = StyleSheet.create({
   dire: { borderColor: theme.dire, borderRadius: 7 },
   stamp: {
     position: 'absolute',
-    left: GAP,
-    top: GAP,
-    paddingHorizontal: GAP,
-    paddingVertical: 4,
+    // Behind Radiant's fountain, where no hero goes.
+    left: 2,
+    bottom: 2,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
     borderRadius: RADIUS,
     overflow: 'hidden',
     backgroundColor: faded(colors.night, 0.85),

@@ -25,3 +25,6 @@ export const styles = StyleSheet.create({
 export const listContent = StyleSheet.create({
   column: { ...column, flexGrow: 1, padding: PADDING, paddingTop: 0, gap: GAP },
 }).column
+
+/** The screens of cards that a list keeps drawn. The default of 21 holds up the next tap. */
+export const LIST_WINDOW = 7

@@ -62,6 +62,10 @@
     scrollbar-width: none;
   }
 
+  .across > .box {
+    flex-direction: row;
+  }
+
   /* Nothing is drawn outside one, and each clip costs a little in every frame. */
   svg {
     overflow: visible;
