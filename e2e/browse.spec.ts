@@ -242,3 +242,28 @@ test('the featured event has its table, its matches by day and a Follow button',
     page.getByRole('link', { name: /World Championship/ }),
   ).toBeVisible()
 })
+
+test("an open league's table shows forty teams, and more on a tap", async ({
+  page,
+  source,
+  standIn,
+}) => {
+  const league = source.addLeague({ isChampionship: true })
+  for (let n = 0; n < 25; n++)
+    source.addMatch({
+      league,
+      teams: [
+        source.addTeam({ tag: `A${n}` }),
+        source.addTeam({ tag: `B${n}` }),
+      ],
+    })
+  const site = await standIn()
+  await site.waitForMatch(UPCOMING)
+  await site.open()
+  await page.getByText('Featured event').click()
+  const teams = page.getByRole('button', { name: /Wins \d+, losses/ })
+  await expect(teams).toHaveCount(40)
+  await page.getByRole('button', { name: 'More teams (10)' }).click()
+  await expect(teams).toHaveCount(50)
+  await expect(page.getByText(/^More teams/)).toBeHidden()
+})

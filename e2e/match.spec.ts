@@ -79,6 +79,10 @@ test('acceptance check 7: the map shows a destroyed tower', async ({
     page.getByLabel('Dire middle tier 1 tower, destroyed'),
   ).toBeVisible()
   await expect(page.getByLabel(/, destroyed$/)).toHaveCount(1)
+
+  game.end('radiant')
+  await expect(page.getByLabel('Dire Ancient, destroyed')).toBeVisible()
+  await expect(page.getByLabel('Radiant Ancient, standing')).toBeVisible()
 })
 
 test('acceptance check 12: fourteen bans are on one row, which scrolls when it must', async ({
@@ -258,7 +262,7 @@ test('a tablet shows map, graphs and scoreboard together', async ({
   await expect(page.getByRole('group', { name: 'Map' })).toBeInViewport({
     ratio: 1,
   })
-  await expect(page.getByLabel(/^Experience difference/)).toBeInViewport({
+  await expect(page.getByLabel(/^Experience: /)).toBeInViewport({
     ratio: 1,
   })
   await expect(rows(page).last()).toBeInViewport()

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import { testSettings } from '../server/test/support/backend'
 import {
   gameInProgress,
@@ -10,6 +10,7 @@ import {
   figuresOf,
   openTab,
   rows,
+  shownTab,
   watchRequests,
 } from './support/matchScreen'
 
@@ -160,4 +161,39 @@ test('new log rows wait while the fan reads further down', async ({
   await expect(page.getByTestId('log-row').first()).toContainText(
     'lost the top tier 1 tower',
   )
+})
+
+test.describe('under a finger', () => {
+  test.use({ hasTouch: true })
+
+  test('a graph reads out a minute until it lifts, and the timeline follows', async ({
+    page,
+    openAt,
+  }) => {
+    await openAt({ game: SPIRIT_LIQUID_2, clock: 590 }, /^(9|10):\d\d$/)
+    const devTools = await page.context().newCDPSession(page)
+    async function swipe(target: Locator, ...shares: number[]) {
+      const { x, y, width, height } = (await target.boundingBox())!
+      for (const [step, share] of shares.entries())
+        await devTools.send('Input.dispatchTouchEvent', {
+          type: step === 0 ? 'touchStart' : 'touchMove',
+          touchPoints: [{ x: x + width * share, y: y + height / 2 }],
+        })
+      return () =>
+        devTools.send('Input.dispatchTouchEvent', {
+          type: 'touchEnd',
+          touchPoints: [],
+        })
+    }
+
+    await openTab(page, 'Graphs')
+    const readOut = shownTab(page).getByText(/^[12]:00$/)
+    const lift = await swipe(page.getByLabel(/^Net worth: /), 0.8, 0.5, 0.25)
+    await expect(readOut).toBeVisible()
+    await lift()
+    await expect(readOut).toBeHidden()
+
+    await swipe(page.getByRole('slider'), 0.9, 0.7, 0.5)
+    await expect(clock(page)).toHaveText(/^4:/)
+  })
 })

@@ -10,6 +10,7 @@ import {
   fireEvent,
   render,
   screen,
+  waitFor,
   within,
 } from '@testing-library/react-native'
 import range from 'lodash/range'
@@ -85,10 +86,12 @@ test.each([14, 12, 10, 0])(
 test('the scoreboard sorts, and a row opens Player Detail', async () => {
   await openMatch(aGame())
   fireEvent.press(screen.getByLabelText('Net worth'))
-  const [richest] = screen.getAllByTestId('player-row')
-  expect(within(richest).getByText('5.9k')).toBeOnTheScreen()
+  const first = () => screen.getAllByTestId('player-row')[0]
+  await waitFor(() =>
+    expect(within(first()).getByText('5.9k')).toBeOnTheScreen(),
+  )
 
-  fireEvent.press(richest)
+  fireEvent.press(first())
   fireEvent.press(screen.getAllByLabelText(/^Blink Dagger/)[0], {
     nativeEvent: { pageY: 400 },
   })

@@ -33,7 +33,8 @@ export function advancePlayer(
     gold: line.gold,
     netWorth: line.netWorth,
     gpm: line.gpm,
-    xpm: line.xpm,
+    // A hero past level 1 has experience, whatever the frame says.
+    xpm: line.xpm || (line.level > 1 ? (was?.xpm ?? 0) : 0),
     x: line.x,
     y: line.y,
     respawnSec: line.respawnSec,

@@ -1,16 +1,24 @@
 import type { Player } from '@lmt/core/model/game'
 import { SIDES } from '@lmt/core/model/series'
+import pick from 'lodash/pick'
 import type { FramePlayer, Scoreboard } from '../../sources/frames'
 import { heldHero } from './changes'
 import type { Interval } from './interval'
 import { advancePlayer } from './player'
-import { isInPlay } from './trust'
+import { isInPlay, linesOn } from './trust'
 
 const isListed = (player: Player, lines: FramePlayer[]): boolean =>
   lines.some(
     (line) =>
       isInPlay(line) &&
       (line.slot === player.slot || line.heroId === player.heroId),
+  )
+
+/** Kills on the score and none in any line: the frame has lost its K/D/A. */
+const lacksKda = (board: Scoreboard): boolean =>
+  SIDES.some((side) => board[side].kills > 0) &&
+  linesOn(board).every(
+    ({ kills, deaths, assists }) => kills + deaths + assists === 0,
   )
 
 /** A player who drops out of a frame, or comes zeroed, keeps the line that we hold: the totals must not dip. */
@@ -20,6 +28,7 @@ export function advancePlayers(
   interval: Interval,
   proNames: ReadonlyMap<string, string>,
 ): Player[] {
+  const keepsKda = lacksKda(board)
   return SIDES.flatMap((side) => {
     const playing = held.filter(
       (player) => player.side === side && isInPlay(player),
@@ -38,7 +47,10 @@ export function advancePlayers(
         // A player who disconnects leaves the lobby's list of names.
         const name =
           proNames.get(line.accountId) || line.name || (was?.name ?? '')
-        return advancePlayer(was, line, { side, name }, interval)
+        const mended = keepsKda
+          ? { ...line, ...pick(was, 'kills', 'deaths', 'assists') }
+          : line
+        return advancePlayer(was, mended, { side, name }, interval)
       })
     return [...advanced, ...kept].sort((a, b) => a.slot - b.slot)
   })

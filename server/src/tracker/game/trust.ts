@@ -29,7 +29,7 @@ const MASKS = Object.values(
 export const standingOn = (board: Scoreboard): BuildingKey[] =>
   SIDES.flatMap((side) => board[side].standing)
 
-const linesOn = (board: Scoreboard): FramePlayer[] =>
+export const linesOn = (board: Scoreboard): FramePlayer[] =>
   SIDES.flatMap((side) => board[side].players)
 
 export const hasBegun = (board: Scoreboard): boolean =>

@@ -73,6 +73,28 @@ describe('case 11: after one junk frame, the game is as if it had never come', (
     expect(detail.graph.at(-1)?.minute).toBe(12)
   })
 
+  test('a frame that zeroes only experience leaves no dip in the graph', () => {
+    const ahead = () =>
+      gameFrom(590, (s) =>
+        Object.assign(s.hero(1), { level: 9, xpm: 900 }),
+      ).until(655)
+    const script = ahead().junk(660, (s) => (s.hero(1).xpm = 0))
+    expect(script.until(730).game.detail.graph).toEqual(
+      ahead().until(730).game.detail.graph,
+    )
+  })
+
+  test('a frame that zeroes only K/D/A adds no kills to a game joined midway', () => {
+    const script = gameFrom(600, (s) => (s.kill(1, 6).board.radiant.kills = 1))
+      .at(605)
+      .junk(610, (s) => {
+        s.hero(1).kills = 0
+        s.hero(6).deaths = 0
+      })
+      .until(630)
+    expect(script.log()).toEqual([])
+  })
+
   test('a mask of 0 after an outage fells no towers around whole barracks', () => {
     const script = gameFrom(600).junk(800, (s) =>
       s.raze(...BUILDING_KEYS.filter((key) => /^dire.*\d$/.test(key))),

@@ -40,7 +40,7 @@ export function Respawns({
     >
       <HeroIcon
         heroId={player.heroId}
-        size={24}
+        size={22}
       />
       <Countdown
         seconds={player.respawnSec}

@@ -1,12 +1,13 @@
 import {
   BUILDING_KEYS,
   buildingOf,
+  type Building,
   type BuildingKey,
 } from '@lmt/core/game/buildings'
 import type { Cell } from '@lmt/core/maps/mapFile'
 import type { GameMap } from '@lmt/core/maps/maps'
 import { MAP_CELLS } from '@lmt/core/model/game'
-import { SIDES } from '@lmt/core/model/series'
+import { SIDES, type Side } from '@lmt/core/model/series'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, type ViewStyle } from 'react-native'
@@ -25,14 +26,16 @@ interface Props {
   map: GameMap
   size: number
   fallen: BuildingKey[]
+  loser: Side | null
   isRoshanUp: boolean
 }
 
-/** A standing tower is a disc and a barracks a square; either leaves a cross when it falls. */
+/** A standing tower is a disc, a barracks a square and an Ancient a diamond. Each leaves a cross when it falls. */
 export const Landmarks = memo(function Landmarks({
   map,
   size,
   fallen,
+  loser,
   isRoshanUp,
 }: Props): ReactNode {
   const { t } = useTranslation()
@@ -43,6 +46,42 @@ export const Landmarks = memo(function Landmarks({
     width: cells * scale,
     height: cells * scale,
   })
+  const building = (
+    side: Side,
+    kind: Building['kind'] | 'ancient',
+    name: string,
+    cell: Cell,
+    hasFallen: boolean,
+  ): ReactNode => (
+    <Box
+      key={`${cell.x},${cell.y}`}
+      accessible
+      role='img'
+      aria-label={t(hasFallen ? 'match.map.destroyed' : 'match.map.standing', {
+        building: t('match.map.building', {
+          side: t(`common.side.${side}`),
+          name,
+        }),
+      })}
+      style={[
+        styles.spot,
+        around(cell, SIZES[kind]),
+        !hasFallen && [
+          styles.building,
+          styles[kind],
+          { backgroundColor: theme[side] },
+        ],
+      ]}
+    >
+      {hasFallen && (
+        <Icon
+          name='close'
+          size={SIZES[kind] * scale * 1.3}
+          color={theme.subtext}
+        />
+      )}
+    </Box>
+  )
   return (
     <Box style={StyleSheet.absoluteFill}>
       {map.landmarks.roshanPit.map((pit) => (
@@ -57,52 +96,23 @@ export const Landmarks = memo(function Landmarks({
           />
         </Box>
       ))}
-      {SIDES.map((side) => (
-        <Box
-          key={side}
-          style={[
-            styles.spot,
-            styles.building,
-            styles.ancient,
-            around(map.ancients[side], SIZES.ancient),
-            { backgroundColor: theme[side] },
-          ]}
-        />
-      ))}
+      {SIDES.map((side) =>
+        building(
+          side,
+          'ancient',
+          t('match.map.ancient'),
+          map.ancients[side],
+          side === loser,
+        ),
+      )}
       {BUILDING_KEYS.map((key) => {
         const { side, kind } = buildingOf(key)
-        const hasFallen = fallen.includes(key)
-        const building = t('match.map.building', {
-          side: t(`common.side.${side}`),
-          name: buildingName(t, key),
-        })
-        return (
-          <Box
-            key={key}
-            accessible
-            role='img'
-            aria-label={t(
-              hasFallen ? 'match.map.destroyed' : 'match.map.standing',
-              { building },
-            )}
-            style={[
-              styles.spot,
-              around(map.buildings[key], SIZES[kind]),
-              !hasFallen && [
-                styles.building,
-                styles[kind],
-                { backgroundColor: theme[side] },
-              ],
-            ]}
-          >
-            {hasFallen && (
-              <Icon
-                name='close'
-                size={SIZES[kind] * scale * 1.3}
-                color={theme.subtext}
-              />
-            )}
-          </Box>
+        return building(
+          side,
+          kind,
+          buildingName(t, key),
+          map.buildings[key],
+          fallen.includes(key),
         )
       })}
     </Box>

@@ -1,4 +1,5 @@
 import { formatClock } from '@lmt/core/game/clock'
+import { otherSide } from '@lmt/core/game/sides'
 import { mapOf } from '@lmt/core/maps/maps'
 import type { GameDetail } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
@@ -49,6 +50,7 @@ export const Minimap = memo(function Minimap({
         map={map}
         size={size}
         fallen={detail.fallenBuildings}
+        loser={game.winner && otherSide(game.winner)}
         isRoshanUp={detail.roshanSec === 0}
       />
       <Text

@@ -56,6 +56,8 @@ export const Scoreboard = memo(function Scoreboard({
     () => [styles.place, { height: rowHeight }],
     [rowHeight],
   )
+  // Only a new rank slides. New room, as when the screen opens, just stretches the rows.
+  const slideMs = useDebounced(rowHeight, SLIDE_MS) === rowHeight ? SLIDE_MS : 0
   const ranked = sortPlayers(players, sort)
   // Rows slide to their ranks at once. Moving them in the tree, for screen readers, would cut that short.
   const readingOrder = useDebounced(
@@ -88,7 +90,7 @@ export const Scoreboard = memo(function Scoreboard({
               key={playerKey(player)}
               x={0}
               y={ranked.indexOf(player) * rowHeight}
-              ms={SLIDE_MS}
+              ms={slideMs}
               easing='ease-in-out'
               style={place}
             >
