@@ -24,8 +24,8 @@ interface Props {
   format: Format
   player: Player
   sorted: Sort['column']
-  /** Of the highest value in the sorted column. */
-  barPercent: number
+  /** The whole row's for the highest value in the sorted column. */
+  barWidth: number
   canBuyBack: boolean
   /** False for a finished game, whose timers mean nothing. */
   isLive: boolean
@@ -60,7 +60,7 @@ export function Row({
   format,
   player,
   sorted,
-  barPercent,
+  barWidth,
   canBuyBack,
   isLive,
   since,
@@ -77,9 +77,7 @@ export function Row({
       onPress={() => onOpen(playerKey(player))}
       style={styles.row}
     >
-      <Box
-        style={[styles.bar, styles[player.side], { width: `${barPercent}%` }]}
-      />
+      <Box style={[styles.bar, styles[player.side], { width: barWidth }]} />
       <Portrait
         heroId={player.heroId}
         respawnSec={isLive ? player.respawnSec : 0}

@@ -74,6 +74,7 @@ export const Scoreboard = memo(function Scoreboard({
 
   const barStat = sort.column === 'team' ? 'netWorth' : sort.column
   const highest = Math.max(1, ...players.map((player) => player[barStat]))
+  const barStep = width / 100
   const isLive = game.status === 'live'
   return (
     <Box style={[styles.board, height === undefined && styles.pinned]}>
@@ -99,9 +100,10 @@ export const Scoreboard = memo(function Scoreboard({
                 format={format}
                 player={player}
                 sorted={sort.column}
-                barPercent={Math.round(
-                  (100 * Math.max(player[barStat], 0)) / highest,
-                )}
+                barWidth={
+                  barStep *
+                  Math.round((100 * Math.max(player[barStat], 0)) / highest)
+                }
                 canBuyBack={isLive && hasBuyback(player, game.clockSec)}
                 isLive={isLive}
                 since={player.respawnSec > 0 ? runningSince(game) : null}
