@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { colors, faded } from '../../../colors'
-import { GAP, RADIUS, theme } from '../../../themes'
+import { RADIUS, theme } from '../../../themes'
 
 export const terrainColors = {
   edge: '#151917',
