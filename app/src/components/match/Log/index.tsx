@@ -31,6 +31,17 @@ interface Props {
   onJump(spot: Spot): void
 }
 
+/** Most polls bring no event and no purchase. */
+const isSameLog = (a: Props, b: Props): boolean =>
+  a.teams === b.teams &&
+  a.onJump === b.onJump &&
+  a.detail.events === b.detail.events &&
+  a.detail.players.length === b.detail.players.length &&
+  a.detail.players.every(({ heroId, purchases }, index) => {
+    const other = b.detail.players[index]
+    return heroId === other?.heroId && purchases === other.purchases
+  })
+
 export const Log = memo(function Log({
   detail,
   teams,
@@ -130,4 +141,4 @@ export const Log = memo(function Log({
       )}
     </Box>
   )
-})
+}, isSameLog)
