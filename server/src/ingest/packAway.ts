@@ -14,7 +14,7 @@ const withPackedGame = (
   },
 })
 
-/** The same state in a tenth of the memory, for a match whose game is seldom read again. */
+/** The same state with its game kept as bytes, for a match that is seldom read again. */
 export function packAway(state: MatchState): MatchState {
   if (packed.has(state) || !state.game) return state
   const { game, ...rest } = state

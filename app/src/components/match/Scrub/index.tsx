@@ -31,7 +31,6 @@ export const Scrub = memo(function Scrub({
           ? pan.activeOffsetX([-DRAG_FROM, DRAG_FROM])
           : pan.minDistance(0)
       }
-      touchAction={isInList ? 'pan-y' : 'none'}
     >
       <View style={StyleSheet.absoluteFill} />
     </GestureDetector>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
+import { Box } from '../Box'
 import { createStyler } from '../web/styler'
 import type { ScrollProps } from './index'
 
 const down = createStyler('box down')
 const across = createStyler('box across')
-const content = createStyler('box')
 
 export function Scroll({
   style,
@@ -14,7 +14,7 @@ export function Scroll({
 }: ScrollProps): ReactNode {
   return (
     <div {...(horizontal ? across : down)(style)}>
-      <div {...content(contentContainerStyle)}>{children}</div>
+      <Box style={contentContainerStyle}>{children}</Box>
     </div>
   )
 }
