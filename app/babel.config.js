@@ -2,7 +2,7 @@
 // which the hooks that follow the clock or drive the player do not have.
 // The primitives get new props whenever they are drawn, so they have nothing to keep.
 const COMPILED =
-  /src[\\/](components[\\/](match|items|ui(?![\\/](Box|Glide|Scroll|Text|Touchable)))|screens[\\/]MatchDetail|hooks[\\/]useMatchView)/
+  /src[\\/](components[\\/](match|items|ui(?![\\/](Box|Glide|Scroll|Text|Touchable)))|screens[\\/]MatchDetail|hooks[\\/]useMatch(Edge|View))/
 
 module.exports = {
   presets: [

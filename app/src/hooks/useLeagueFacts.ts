@@ -1,13 +1,13 @@
 import type { League } from '@lmt/core/model/series'
 import { parseISO } from 'date-fns/parseISO'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from './useStrings'
 
 /** A source that knows no date gives the start of Unix time. */
 const UNKNOWN_DATE = '1970-01-01'
 
 /** "Premium · Aug 12 – Aug 24, 2026" */
 export function useLeagueFacts(): (league: League) => string {
-  const { t } = useTranslation()
+  const t = useStrings()
   return ({ tier, startDate, endDate }) => {
     const name = t(`browse.tier.${tier}`)
     if ([startDate, endDate].includes(UNKNOWN_DATE)) return name

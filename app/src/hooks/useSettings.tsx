@@ -8,6 +8,7 @@ import {
 } from 'react'
 import { deviceLanguage, i18n } from '../i18n'
 import { saveSettings, type Settings } from '../services/settings'
+import { StringsProvider } from './useStrings'
 
 interface SettingsValue extends Settings {
   /** Takes effect at once, and rejects if it could not be stored. */
@@ -39,7 +40,11 @@ export function SettingsProvider({
     () => void i18n.changeLanguage(settings.language ?? deviceLanguage),
     [settings.language],
   )
-  return <SettingsContext value={value}>{children}</SettingsContext>
+  return (
+    <SettingsContext value={value}>
+      <StringsProvider>{children}</StringsProvider>
+    </SettingsContext>
+  )
 }
 
 export const useSettings = (): SettingsValue =>

@@ -1,8 +1,8 @@
 import { contendersBySide } from '@lmt/core/game/sides'
 import type { GameHeader, Series, Side } from '@lmt/core/model/series'
 import { useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { shortName } from '../functions/teamNames'
+import { useStrings } from './useStrings'
 
 export type TeamNames = Record<Side, { name: string; short: string }>
 
@@ -11,7 +11,7 @@ export function useTeamNames(
   series: Series,
   game: GameHeader | undefined,
 ): TeamNames {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { radiant, dire } = contendersBySide(series, game)
   return useMemo(() => {
     const names = (team: Series['teamA']): TeamNames[Side] =>

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Icon, type IconName } from '../components/ui/Icon'
+import { useStrings } from '../hooks/useStrings'
 import { FollowingScreen } from '../screens/Following'
 import { ScheduleScreen } from '../screens/Schedule'
 import { SearchScreen } from '../screens/Search'
@@ -22,7 +22,7 @@ const ICONS: Record<keyof TabParams, IconName> = {
 }
 
 export function TabRoutes(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({

@@ -59,16 +59,20 @@ export function receive(
 
 let opened: { reel: Reel; states: MatchState[] } | undefined
 
-/** Keeps the last reel that was read: a replay reads the same one many times over. */
-function statesOf(reel: Reel): MatchState[] {
-  if (opened?.reel === reel) return opened.states
+/** Folds no further than it must, and keeps the last reel's states: a replay reads them many times over. */
+function lastStateIn(
+  reel: Reel,
+  passes: (state: MatchState) => boolean,
+): MatchState {
+  if (opened?.reel !== reel) opened = { reel, states: [] }
+  const { states } = opened
   let state = reel.start
-  const states = [
-    state,
-    ...reel.revisions.map((revision) => (state = fold(state, revision))),
-  ]
-  opened = { reel, states }
-  return states
+  for (const [index, revision] of reel.revisions.entries()) {
+    const next = (states[index] ??= fold(state, revision))
+    if (!passes(next)) break
+    state = next
+  }
+  return state
 }
 
 /** The last state that passes a test which, once it fails, fails for good. Null if none does. */
@@ -78,7 +82,7 @@ export function lastStateWhere(
 ): MatchState | null {
   if (passes(tape.head)) return tape.head
   const reel = findLast(tape.reels, ({ start }) => passes(start))
-  return (reel && findLast(statesOf(reel), passes)) ?? null
+  return reel ? lastStateIn(reel, passes) : null
 }
 
 export const stateAt = (tape: Tape, time: number): MatchState | null =>

@@ -1,11 +1,11 @@
 import { castUrls } from '@lmt/core/views/stream'
 import type { VideoPlayer, VideoView } from 'expo-video'
 import { useEffect, type RefObject } from 'react'
-import { useTranslation } from 'react-i18next'
 import { recap } from '../../functions/cast/changes'
 import { wantsMedia, type Session } from '../../functions/cast/session'
 import { backendUrl } from '../../services/backendUrl'
 import { usePlayer } from '../usePlayer'
+import { useStrings } from '../useStrings'
 import { useBackground } from './useBackground'
 import { useCastFeed } from './useCastFeed'
 import { useCastMedia } from './useCastMedia'
@@ -28,7 +28,7 @@ export function usePlayback(
   player: VideoPlayer,
   view: RefObject<VideoView | null>,
 ): void {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { maxHeight, change } = usePlayer()
   const series = useCastFeed(session).data?.tape.head.series
   const now = usePulse(player)

@@ -1,18 +1,18 @@
 import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/ui/Card'
 import { Screen } from '../../components/ui/Screen'
 import { listContent } from '../../components/ui/Screen/styles'
 import { Scroll } from '../../components/ui/Scroll'
 import { Text } from '../../components/ui/Text'
 import { useAccent } from '../../hooks/useAccent'
+import { useStrings } from '../../hooks/useStrings'
 import { styles } from './styles'
 
 const TOPICS = ['independent', 'data', 'privacy', 'stored', 'credits'] as const
 
 export function AboutScreen(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { name, version } = Constants.expoConfig ?? {}
   return (
     <Screen

@@ -1,6 +1,5 @@
 import type { FeaturedReply } from '@lmt/core/api/matches'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { MatchSections } from '../../components/generic/MatchSections'
 import { Box } from '../../components/ui/Box'
@@ -9,6 +8,7 @@ import { listContent } from '../../components/ui/Screen/styles'
 import { Scroll } from '../../components/ui/Scroll'
 import { matchDays, todayFirst } from '../../functions/matchDays'
 import { useDaySections } from '../../hooks/useDaySections'
+import { useStrings } from '../../hooks/useStrings'
 import { serverNow } from '../../services/serverClock'
 import { COLUMN_WIDTH } from '../../themes'
 import { FollowEvent } from './FollowEvent'
@@ -21,7 +21,7 @@ export function Coverage({
   groups,
   matches,
 }: NonNullable<FeaturedReply['event']>): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const isBeside =
     useWindowDimensions().width > COLUMN_WIDTH && groups.length > 0
   const sections = useDaySections(todayFirst(matchDays(matches), serverNow()))

@@ -1,12 +1,12 @@
 import { MAX_FOLLOWS } from '@lmt/core/model/follow'
 import type { League } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Chip } from '../../components/ui/Chip'
 import { useFollows } from '../../hooks/useFollows'
+import { useStrings } from '../../hooks/useStrings'
 
 export function FollowEvent({ league }: { league: League }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { follows, isFollowing, follow, unfollow } = useFollows()
   if (isFollowing('league', league.id))
     return (

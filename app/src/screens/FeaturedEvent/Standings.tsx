@@ -1,11 +1,11 @@
 import type { StandingsGroup } from '@lmt/core/api/matches'
 import sumBy from 'lodash/sumBy'
 import { memo, useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StandingsCard } from '../../components/cards/StandingsCard'
 import { SectionTitle } from '../../components/generic/SectionTitle'
 import { Chip } from '../../components/ui/Chip'
 import { firstRows } from '../../functions/firstRows'
+import { useStrings } from '../../hooks/useStrings'
 import { styles } from './styles'
 
 /** Any championship fits. An open league's hundreds of teams would bury its matches. */
@@ -16,7 +16,7 @@ export const Standings = memo(function Standings({
 }: {
   groups: StandingsGroup[]
 }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const [rows, setRows] = useState(ROWS_AT_ONCE)
   const hidden = sumBy(groups, ({ standings }) => standings.length) - rows
   return (

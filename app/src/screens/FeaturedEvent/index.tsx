@@ -1,17 +1,17 @@
 import type { FeaturedReply } from '@lmt/core/api/matches'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { QueryNotice } from '../../components/generic/QueryNotice'
 import { Notice } from '../../components/ui/Notice'
 import { Screen } from '../../components/ui/Screen'
 import { useKeptLive } from '../../hooks/useKeptLive'
 import { useLeagueFacts } from '../../hooks/useLeagueFacts'
 import { useScreenQuery } from '../../hooks/useScreenQuery'
+import { useStrings } from '../../hooks/useStrings'
 import { getJson } from '../../services/api'
 import { Coverage } from './Coverage'
 
 export function FeaturedEventScreen(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const leagueFacts = useLeagueFacts()
   const query = useScreenQuery({
     queryKey: ['featured'],

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { WarningCard } from '../../components/cards/WarningCard'
 import { PermissionWarning } from '../../components/generic/PermissionWarning'
 import { useFollows } from '../../hooks/useFollows'
 import { useSettings } from '../../hooks/useSettings'
+import { useStrings } from '../../hooks/useStrings'
 
 export function FollowWarnings(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const navigation = useNavigation()
   const { follows, storage } = useFollows()
   const { notificationsEnabled } = useSettings()

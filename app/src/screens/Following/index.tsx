@@ -1,7 +1,6 @@
 import { TARGET_TYPES } from '@lmt/core/model/follow'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { SectionList } from 'react-native'
 import { SectionTitle } from '../../components/generic/SectionTitle'
 import { FollowRow } from '../../components/items/FollowRow'
@@ -11,13 +10,14 @@ import { Screen } from '../../components/ui/Screen'
 import { listContent } from '../../components/ui/Screen/styles'
 import { Text } from '../../components/ui/Text'
 import { useFollows } from '../../hooks/useFollows'
+import { useStrings } from '../../hooks/useStrings'
 import { keyOf } from '../../services/follows/ledger'
 import { theme } from '../../themes'
 import { FollowWarnings } from './FollowWarnings'
 import { styles } from './styles'
 
 export function FollowingScreen(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const navigation = useNavigation()
   const { follows, storage, isPendingSync } = useFollows()
 

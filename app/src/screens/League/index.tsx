@@ -1,19 +1,19 @@
 import type { LeagueReply } from '@lmt/core/api/matches'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FollowStar } from '../../components/generic/FollowStar'
 import { MatchesPage } from '../../components/generic/MatchesPage'
 import { Screen } from '../../components/ui/Screen'
 import { useLeagueFacts } from '../../hooks/useLeagueFacts'
 import { useScreenQuery } from '../../hooks/useScreenQuery'
+import { useStrings } from '../../hooks/useStrings'
 import type { RootParams } from '../../routes/params'
 import { getJson } from '../../services/api'
 
 export function LeagueScreen({
   route,
 }: NativeStackScreenProps<RootParams, 'league'>): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const leagueFacts = useLeagueFacts()
   const { leagueId } = route.params
   const query = useScreenQuery({

@@ -1,7 +1,6 @@
 import { matchView } from '@lmt/core/views/match'
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
 import { FeaturedBanner } from '../../components/cards/FeaturedBanner'
 import { MatchCard } from '../../components/cards/MatchCard'
@@ -17,13 +16,14 @@ import { Touchable } from '../../components/ui/Touchable'
 import { orderLiveMatches, type LiveRow } from '../../functions/liveOrder'
 import { useFollows } from '../../hooks/useFollows'
 import { useLiveList } from '../../hooks/useLiveList'
+import { useStrings } from '../../hooks/useStrings'
 import { theme } from '../../themes'
 import { styles } from './styles'
 
 const FOLD = 'fold'
 
 export function LiveScreen(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const navigation = useNavigation()
   const query = useLiveList()
   const { isFollowing } = useFollows()

@@ -3,7 +3,7 @@ import type { Series } from '@lmt/core/model/series'
 import { usePreventRemove } from '@react-navigation/native'
 import clamp from 'lodash/clamp'
 import { useMemo, useState, type ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Draft } from '../../components/match/Draft'
 import { Header } from '../../components/match/Header'
@@ -34,7 +34,7 @@ export function Body({
   series: Series
   view: MatchOnShow
 }): ReactNode {
-  const { header: game, detail, replay } = view
+  const { header: game, detail, clock, replay } = view
   const screen = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const video = usePlayerLayout(series.id)
@@ -47,14 +47,15 @@ export function Body({
   const teams = useTeamNames(series, game)
   const [chosenTab, setTab] = useState<MatchTab>('scoreboard')
   const [openKey, onOpenPlayer] = useState<string | null>(null)
-  const [{ height }, onPanelLayout] = useSize()
+  const [{ height }, ruler] = useSize()
 
   const speed = !replay.playhead
     ? 1
     : replay.playhead.isPlaying
       ? replay.speed
       : 0
-  const onShow = game && detail && { game, detail, teams, speed, onOpenPlayer }
+  const onShow = game &&
+    detail && { game, detail, clock, teams, speed, onOpenPlayer }
   const player = detail?.players.find(
     (candidate) => playerKey(candidate) === openKey,
   )
@@ -82,6 +83,7 @@ export function Body({
     <Header
       series={series}
       game={game}
+      clock={clock}
       behind={replay.playhead ? 'replay' : view.isSynced ? 'synced' : null}
       width={headerWidth}
     >
@@ -167,11 +169,11 @@ export function Body({
             chosen={tab}
             onChoose={setTab}
           />
-          <View
+          <Box
             role='tabpanel'
-            onLayout={onPanelLayout}
             style={styles.fill}
           >
+            {ruler}
             {layout.tabs.map((page) => (
               <TabPage
                 key={page}
@@ -180,7 +182,7 @@ export function Body({
                 {panel(page)}
               </TabPage>
             ))}
-          </View>
+          </Box>
         </TabPage>
       </Box>
     </Box>

@@ -20,6 +20,7 @@ export const STRIP_ROOM = STRIP_HEIGHT + GAP
 export function MapPanel({
   game,
   detail,
+  clock,
   teams,
   speed,
   width,
@@ -51,6 +52,7 @@ export function MapPanel({
       {hasFacts && (
         <MapFacts
           game={game}
+          clock={clock}
           detail={detail}
           teams={teams}
           form={

@@ -1,9 +1,9 @@
 import type { Series } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { QueryNotice } from '../../components/generic/QueryNotice'
 import { Notice } from '../../components/ui/Notice'
 import type { MatchOnShow } from '../../hooks/useMatchView'
+import { useStrings } from '../../hooks/useStrings'
 
 /** Says why the game on show has no stats. */
 export function NoStats({
@@ -13,7 +13,7 @@ export function NoStats({
   series: Series
   view: MatchOnShow
 }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   if (header?.startedAt) return <QueryNotice query={earlierGame} />
   if (gameNumber !== undefined)
     return (

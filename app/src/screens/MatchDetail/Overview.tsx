@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { Graphs } from '../../components/match/Graphs'
+import { Box } from '../../components/ui/Box'
 import { useSize } from '../../hooks/useSize'
 import { GAP } from '../../themes'
 import { MapPanel, STRIP_ROOM } from './MapPanel'
@@ -12,7 +12,7 @@ const SMALLEST = 120
 
 /** The map and the graphs together, in whichever arrangement leaves the map larger. */
 export function Overview(onShow: GameOnShow): ReactNode {
-  const [{ width, height }, onLayout] = useSize()
+  const [{ width, height }, ruler] = useSize()
   const above = {
     width,
     height: Math.min(width + STRIP_ROOM, height - GAP - GRAPHS_HEIGHT),
@@ -28,10 +28,8 @@ export function Overview(onShow: GameOnShow): ReactNode {
     ? { width: width - beside.width - GAP, height }
     : { width, height: height - above.height - GAP }
   return (
-    <View
-      onLayout={onLayout}
-      style={[styles.overview, isBeside && styles.beside]}
-    >
+    <Box style={[styles.overview, isBeside && styles.beside]}>
+      {ruler}
       {height >= SMALLEST && (
         <>
           <MapPanel
@@ -46,6 +44,6 @@ export function Overview(onShow: GameOnShow): ReactNode {
           />
         </>
       )}
-    </View>
+    </Box>
   )
 }

@@ -29,7 +29,7 @@ export function Panel({
   isPinned = false,
   onJump,
 }: Props): ReactNode {
-  const { game, detail, teams, onOpenPlayer } = onShow
+  const { game, detail, clock, teams, onOpenPlayer } = onShow
   switch (tab) {
     case 'scoreboard':
       if (game.status === 'draft')
@@ -44,6 +44,7 @@ export function Panel({
       return (
         <Scoreboard
           game={game}
+          clock={clock}
           players={detail.players}
           width={width}
           height={isPinned ? undefined : height}

@@ -1,19 +1,25 @@
 import { useRoute, type RouteProp } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { QueryNotice } from '../../components/generic/QueryNotice'
 import { GamePicker } from '../../components/match/GamePicker'
 import { Timeline } from '../../components/match/Timeline'
 import { CaptionHost } from '../../components/ui/Caption'
 import { Screen } from '../../components/ui/Screen'
+import { useMatchEdge, type MatchEdge } from '../../hooks/useMatchEdge'
 import { useMatchView } from '../../hooks/useMatchView'
-import { MomentContext } from '../../hooks/useMoment'
+import { useStrings } from '../../hooks/useStrings'
 import type { RootParams } from '../../routes/params'
 import { Body } from './Body'
 
-function Match({ matchId }: { matchId: string }): ReactNode {
-  const { t } = useTranslation()
-  const view = useMatchView(matchId)
+function Page({
+  matchId,
+  edge,
+}: {
+  matchId: string
+  edge: MatchEdge
+}): ReactNode {
+  const t = useStrings()
+  const view = useMatchView(matchId, edge)
   const { feed, series, header, detail, track } = view
   return (
     <Screen
@@ -37,26 +43,34 @@ function Match({ matchId }: { matchId: string }): ReactNode {
       }
       updatedAt={feed.dataUpdatedAt}
     >
-      <MomentContext value={view.clock}>
-        {series ? (
-          <Body
-            series={series}
-            view={view}
-          />
-        ) : (
-          <QueryNotice query={feed} />
-        )}
-        {header && detail && track && (
-          <Timeline
-            matchId={matchId}
-            view={view}
-            game={header}
-            track={track}
-            events={detail.events}
-          />
-        )}
-      </MomentContext>
+      {series ? (
+        <Body
+          series={series}
+          view={view}
+        />
+      ) : (
+        <QueryNotice query={feed} />
+      )}
+      {header && detail && track && (
+        <Timeline
+          matchId={matchId}
+          view={view}
+          game={header}
+          track={track}
+          events={detail.events}
+        />
+      )}
     </Screen>
+  )
+}
+
+/** Apart from the page, so that a drag on the timeline does not run the queries' hooks again. */
+function Match({ matchId }: { matchId: string }): ReactNode {
+  return (
+    <Page
+      matchId={matchId}
+      edge={useMatchEdge(matchId)}
+    />
   )
 }
 

@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import uniqBy from 'lodash/uniqBy'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MatchSections } from '../../components/generic/MatchSections'
 import { QueryNotice } from '../../components/generic/QueryNotice'
 import { Box } from '../../components/ui/Box'
@@ -11,6 +10,7 @@ import { Segmented } from '../../components/ui/Segmented'
 import { matchDays } from '../../functions/matchDays'
 import { useDaySections } from '../../hooks/useDaySections'
 import { useMatchPages, type Segment } from '../../hooks/useMatchPages'
+import { useStrings } from '../../hooks/useStrings'
 import type { TabParams } from '../../routes/params'
 import { styles } from './styles'
 
@@ -20,7 +20,7 @@ export function ScheduleScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParams, 'schedule'>): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   // A link can hold any text here.
   const segment = route.params?.segment === 'recent' ? 'recent' : 'upcoming'
   const choose = (chosen: Segment): void =>

@@ -1,7 +1,6 @@
 import type { SearchReply } from '@lmt/core/api/matches'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FollowStar } from '../../components/generic/FollowStar'
 import { SectionTitle } from '../../components/generic/SectionTitle'
 import { TeamLogo } from '../../components/generic/TeamLogo'
@@ -10,6 +9,7 @@ import { Box } from '../../components/ui/Box'
 import { Icon } from '../../components/ui/Icon'
 import { teamFacts } from '../../functions/teamFacts'
 import { useLeagueFacts } from '../../hooks/useLeagueFacts'
+import { useStrings } from '../../hooks/useStrings'
 import { theme } from '../../themes'
 import { styles } from './styles'
 
@@ -17,7 +17,7 @@ export function Names({
   teams,
   leagues,
 }: Pick<SearchReply, 'teams' | 'leagues'>): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const navigation = useNavigation()
   const leagueFacts = useLeagueFacts()
   return (

@@ -1,11 +1,11 @@
 import type { SearchReply } from '@lmt/core/api/matches'
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MatchSections } from '../../components/generic/MatchSections'
 import { Box } from '../../components/ui/Box'
 import { Notice } from '../../components/ui/Notice'
 import { useKeptLive } from '../../hooks/useKeptLive'
+import { useStrings } from '../../hooks/useStrings'
 import { Names } from './Names'
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function Results({ query, found }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { teams, leagues } = found
   const matches = useKeptLive(query, found.matches, ({ id }) =>
     found.matches.some((match) => match.id === id),

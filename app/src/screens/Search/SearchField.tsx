@@ -1,11 +1,11 @@
 import { LONGEST_SEARCH } from '@lmt/core/text/search'
 import { useRef, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { TextInput } from 'react-native'
 import { Box } from '../../components/ui/Box'
 import { Icon } from '../../components/ui/Icon'
 import { IconButton } from '../../components/ui/IconButton'
 import { useAccent } from '../../hooks/useAccent'
+import { useStrings } from '../../hooks/useStrings'
 import { theme } from '../../themes'
 import { styles } from './styles'
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function SearchField({ value, onChange }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   const input = useRef<TextInput>(null)
   return (

@@ -1,13 +1,13 @@
 import type { SearchReply } from '@lmt/core/api/matches'
 import { isSearchable } from '@lmt/core/text/search'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { QueryNotice } from '../../components/generic/QueryNotice'
 import { Box } from '../../components/ui/Box'
 import { Screen } from '../../components/ui/Screen'
 import { useDebounced } from '../../hooks/useDebounced'
 import { useOffline } from '../../hooks/useOffline'
 import { useScreenQuery } from '../../hooks/useScreenQuery'
+import { useStrings } from '../../hooks/useStrings'
 import { getJson } from '../../services/api'
 import { Results } from './Results'
 import { SearchField } from './SearchField'
@@ -15,7 +15,7 @@ import { SearchField } from './SearchField'
 const DEBOUNCE_MS = 300
 
 export function SearchScreen(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const isOffline = useOffline()
   const [typed, setTyped] = useState('')
   const q = useDebounced(typed.trim(), DEBOUNCE_MS)

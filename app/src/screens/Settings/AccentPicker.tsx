@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { colors } from '../../colors'
 import { Box } from '../../components/ui/Box'
 import { Icon } from '../../components/ui/Icon'
 import { Touchable } from '../../components/ui/Touchable'
+import { useStrings } from '../../hooks/useStrings'
 import { ACCENTS, theme, type Accent } from '../../themes'
 import { styles } from './styles'
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function AccentPicker({ value, onChange }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   return (
     <Box
       role='radiogroup'

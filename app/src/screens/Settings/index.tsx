@@ -1,7 +1,6 @@
 import { TIME_FORMATS } from '@lmt/core/model/follow'
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { WarningCard } from '../../components/cards/WarningCard'
 import { PermissionWarning } from '../../components/generic/PermissionWarning'
 import { Card } from '../../components/ui/Card'
@@ -13,6 +12,7 @@ import { Segmented } from '../../components/ui/Segmented'
 import { Text } from '../../components/ui/Text'
 import { Touchable } from '../../components/ui/Touchable'
 import { useSettings } from '../../hooks/useSettings'
+import { useStrings } from '../../hooks/useStrings'
 import { LANGUAGES, type Language } from '../../resources/strings'
 import type { Settings } from '../../services/settings'
 import { theme } from '../../themes'
@@ -27,7 +27,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 }
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const navigation = useNavigation()
   const settings = useSettings()
   const [isSaved, setIsSaved] = useState(true)

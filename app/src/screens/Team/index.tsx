@@ -1,19 +1,19 @@
 import type { TeamReply } from '@lmt/core/api/matches'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FollowStar } from '../../components/generic/FollowStar'
 import { MatchesPage } from '../../components/generic/MatchesPage'
 import { Screen } from '../../components/ui/Screen'
 import { teamFacts } from '../../functions/teamFacts'
 import { useScreenQuery } from '../../hooks/useScreenQuery'
+import { useStrings } from '../../hooks/useStrings'
 import type { RootParams } from '../../routes/params'
 import { getJson } from '../../services/api'
 
 export function TeamScreen({
   route,
 }: NativeStackScreenProps<RootParams, 'team'>): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { teamId } = route.params
   const query = useScreenQuery({
     queryKey: ['team', teamId],

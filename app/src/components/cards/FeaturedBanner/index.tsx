@@ -1,9 +1,9 @@
 import type { League } from '@lmt/core/model/series'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { faded } from '../../../colors'
 import { useAccent } from '../../../hooks/useAccent'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
@@ -14,7 +14,7 @@ import { Touchable } from '../../ui/Touchable'
 import { styles } from './styles'
 
 export function FeaturedBanner({ league }: { league: League }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   const navigation = useNavigation()
   return (

@@ -1,7 +1,7 @@
 import type { Side, Team } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../hooks/useFormat'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { TeamLogo } from '../../generic/TeamLogo'
 import { Box } from '../../ui/Box'
@@ -23,7 +23,7 @@ export function TeamLine({
   hasLost,
   inGame,
 }: TeamLineProps): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const format = useFormat()
   const ink = hasLost || !team ? theme.subtext : theme.text
   return (

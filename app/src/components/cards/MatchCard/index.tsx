@@ -4,10 +4,10 @@ import { killsOf, sideOfTeam } from '@lmt/core/game/sides'
 import type { Team } from '@lmt/core/model/series'
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { matchPhase, phaseColor } from '../../../functions/matchPhase'
 import { useAccent } from '../../../hooks/useAccent'
 import { useFormat } from '../../../hooks/useFormat'
+import { useStrings } from '../../../hooks/useStrings'
 import { serverNow } from '../../../services/serverClock'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
@@ -31,7 +31,7 @@ export const MatchCard = memo(function MatchCard({
   isFollowed = false,
   showsDay = false,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const format = useFormat()
   const accent = useAccent()
   const navigation = useNavigation()

@@ -1,7 +1,7 @@
 import type { StandingsGroup } from '@lmt/core/api/matches'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { TeamLogo } from '../../generic/TeamLogo'
 import { Box } from '../../ui/Box'
@@ -13,7 +13,7 @@ import { styles } from './styles'
 const COLUMNS = ['wins', 'losses', 'draws'] as const
 
 export function StandingsCard({ group }: { group: StandingsGroup }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const navigation = useNavigation()
   return (
     <Card style={styles.card}>

@@ -1,11 +1,11 @@
 import type { Push } from '@lmt/core/api/install'
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useAccent } from '../../../hooks/useAccent'
 import { useDemoPushes } from '../../../hooks/useDemoPushes'
+import { useStrings } from '../../../hooks/useStrings'
 import { pushGateway } from '../../../services/push'
 import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
@@ -19,7 +19,7 @@ const SHOWN_MS = 20_000
 
 /** Shows, one at a time, the pushes that arrive while the app is open, and opens the match of any tapped push. */
 export function AlertBanner(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   const navigation = useNavigation()
   const [[push], setPushes] = useState<Push[]>([])

@@ -1,9 +1,9 @@
 import { MAX_FOLLOWS, type TargetType } from '@lmt/core/model/follow'
 import type { League, Team } from '@lmt/core/model/series'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useAccent } from '../../../hooks/useAccent'
 import { useFollows } from '../../../hooks/useFollows'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { IconButton } from '../../ui/IconButton'
 import { Text } from '../../ui/Text'
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function FollowStar({ targetType, target }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   const { follows, isFollowing, follow, unfollow } = useFollows()
   const [wasRefused, setWasRefused] = useState(false)

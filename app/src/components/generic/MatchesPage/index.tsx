@@ -1,8 +1,8 @@
 import type { MatchView } from '@lmt/core/api/matches'
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useKeptLive } from '../../../hooks/useKeptLive'
+import { useStrings } from '../../../hooks/useStrings'
 import { Notice } from '../../ui/Notice'
 import { MatchSections } from '../MatchSections'
 import { QueryNotice } from '../QueryNotice'
@@ -21,7 +21,7 @@ export function MatchesPage({
   belongs,
   emptyMessage,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const matches = useKeptLive(query, query.data?.matches, belongs)
   return (
     <MatchSections

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../hooks/useFormat'
 import { useOffline } from '../../../hooks/useOffline'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
@@ -14,7 +14,7 @@ export function OfflineBar({
 }: {
   updatedAt: number | undefined
 }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const format = useFormat()
   const isOffline = useOffline()
   if (!useIsFocused() || !isOffline) return null

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useFollows } from '../../../hooks/useFollows'
+import { useStrings } from '../../../hooks/useStrings'
 import { pushGateway } from '../../../services/push'
 import { WarningCard } from '../../cards/WarningCard'
 
 /** Shows while the system keeps a fan's alerts from arriving. */
 export function PermissionWarning(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { follows, permission, requestPermission } = useFollows()
   const [needsDirections, setNeedsDirections] = useState(false)
   if (permission !== 'denied' || follows.length === 0) return null

@@ -1,7 +1,7 @@
 import { FormatVersionError } from '@lmt/core/feed/messages'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useOffline } from '../../../hooks/useOffline'
+import { useStrings } from '../../../hooks/useStrings'
 import { statusOf } from '../../../services/api'
 import { Notice } from '../../ui/Notice'
 
@@ -11,7 +11,7 @@ interface Props {
 
 /** Stands in for a query that has no data yet, and says why. */
 export function QueryNotice({ query: { error, refetch } }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   if (useOffline())
     return (
       <Notice

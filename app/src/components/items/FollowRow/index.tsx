@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { useRef, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { useAccent } from '../../../hooks/useAccent'
 import { useFollows } from '../../../hooks/useFollows'
+import { useStrings } from '../../../hooks/useStrings'
 import type { Follow } from '../../../services/follows/ledger'
 import { theme } from '../../../themes'
 import { TeamLogo } from '../../generic/TeamLogo'
@@ -17,7 +17,7 @@ import { styles, UNFOLLOW_AFTER } from './styles'
 
 /** A swipe to the left unfollows, and so does the star. */
 export function FollowRow({ follow }: { follow: Follow }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   const navigation = useNavigation()
   const { unfollow, setNotify } = useFollows()

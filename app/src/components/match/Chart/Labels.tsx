@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { minuteTicks, type Gap } from '../../../functions/chart'
 import { useFormat } from '../../../hooks/useFormat'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
@@ -23,7 +23,7 @@ export const Labels = memo(function Labels({
   gaps,
   teams,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const format = useFormat()
   const { limit, x, y } = plot
   const thousands =

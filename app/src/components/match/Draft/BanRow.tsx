@@ -2,8 +2,8 @@ import type { DraftBoard } from '@lmt/core/game/draft'
 import clamp from 'lodash/clamp'
 import groupBy from 'lodash/groupBy'
 import { Fragment, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
@@ -31,7 +31,7 @@ export function BanRow({
   teams,
   width,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { fontScale } = useWindowDimensions()
   const groups = Object.values(groupBy(bans, isOrdered ? 'phase' : 'side'))
   const room = width - SIGN - 2 - DIVIDER * (groups.length - 1)

@@ -1,8 +1,8 @@
 import type { DraftSlot } from '@lmt/core/game/draft'
 import { NO_HERO } from '@lmt/core/model/game'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { heroName } from '../../../functions/gameNames'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
@@ -21,7 +21,7 @@ export function Slot({
   size,
   teams,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const kind = isPick ? 'pick' : 'ban'
   const team = teams[side].name
   const step =

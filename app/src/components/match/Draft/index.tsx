@@ -2,7 +2,7 @@ import { draftBoard, TEAM_SIZE } from '@lmt/core/game/draft'
 import type { GameDetail } from '@lmt/core/model/game'
 import type { Side } from '@lmt/core/model/series'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
@@ -29,7 +29,7 @@ export const Draft = memo(function Draft({
   teams,
   width,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const board = draftBoard({ draft, firstToDraft }, isDrafting)
   const { turn } = board
   const size = Math.min(

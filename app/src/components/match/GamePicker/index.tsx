@@ -1,8 +1,8 @@
 import type { Series } from '@lmt/core/model/series'
 import range from 'lodash/range'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useAccent } from '../../../hooks/useAccent'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
@@ -26,7 +26,7 @@ const Choice = memo(function Choice({
   isNarrow,
   onPick,
 }: ChoiceProps): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   return (
     <Touchable

@@ -1,8 +1,8 @@
 import type { GraphPoint } from '@lmt/core/model/game'
 import { useMemo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { minutesBefore } from '../../../functions/chart'
 import type { Size } from '../../../hooks/useSize'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { Chart } from '../Chart'
 import type { Marks } from '../Chart/Frame'
@@ -26,7 +26,7 @@ export function LeadChart({
   width,
   height,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { minute } = now
   const past = useMemo(
     () => minutesBefore(minute, graph, figure),

@@ -3,7 +3,7 @@ import type { GameDetail } from '@lmt/core/model/game'
 import type { Side } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
 import { memo, useMemo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { GAP } from '../../../themes'
 import { Card } from '../../ui/Card'
@@ -31,7 +31,7 @@ export const Graphs = memo(function Graphs({
   width,
   height,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { events, graph, players } = detail
   const marks = useMemo(() => {
     const razedBy = (side: Side): number[] =>

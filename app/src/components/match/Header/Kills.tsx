@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Text } from '../../ui/Text'
 import { styles } from './styles'
@@ -18,7 +18,7 @@ export const Kills = memo(function Kills({
   radiantWins,
   direWins,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   return (
     <>
       <Text

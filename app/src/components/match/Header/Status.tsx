@@ -2,7 +2,6 @@ import { formatClock } from '@lmt/core/game/clock'
 import type { GameHeader, Series } from '@lmt/core/model/series'
 import { gameHeaderView } from '@lmt/core/views/match'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import {
   matchPhase,
   phaseColor,
@@ -10,7 +9,8 @@ import {
 } from '../../../functions/matchPhase'
 import { useAccent } from '../../../hooks/useAccent'
 import { useFormat } from '../../../hooks/useFormat'
-import { useMomentTime } from '../../../hooks/useMoment'
+import { useMomentTime, type MomentClock } from '../../../hooks/useMoment'
+import { useStrings } from '../../../hooks/useStrings'
 import { useTickingClock } from '../../../hooks/useTickingClock'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
@@ -21,11 +21,18 @@ import { styles } from './styles'
 export interface StatusProps {
   series: Series
   game: GameHeader | undefined
+  clock: MomentClock
   /** Said in place of "Live", which the screen then is not. */
   behind: 'replay' | 'synced' | null
 }
 
-function Clock({ game }: { game: GameHeader }): ReactNode {
+function Clock({
+  game,
+  clock,
+}: {
+  game: GameHeader
+  clock: MomentClock
+}): ReactNode {
   return (
     <Text
       dense
@@ -33,7 +40,7 @@ function Clock({ game }: { game: GameHeader }): ReactNode {
       variant='subtext'
       color={theme.figure}
     >
-      {formatClock(useTickingClock(game))}
+      {formatClock(useTickingClock(game, clock))}
     </Text>
   )
 }
@@ -42,7 +49,7 @@ const PhaseTag = memo(function PhaseTag({
   phase,
   behind,
 }: { phase: Phase } & Pick<StatusProps, 'behind'>): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   return behind && phase === 'live' ? (
     <Tag
@@ -57,9 +64,14 @@ const PhaseTag = memo(function PhaseTag({
   )
 })
 
-export function Status({ series, game, behind }: StatusProps): ReactNode {
+export function Status({
+  series,
+  game,
+  clock,
+  behind,
+}: StatusProps): ReactNode {
   const format = useFormat()
-  const time = useMomentTime(series.status === 'live')
+  const time = useMomentTime(clock, series.status === 'live')
   const latest = series.games.at(-1)
   // A later game that has only a result cannot be on show, so this one speaks for the match.
   const isCurrent = game
@@ -93,6 +105,7 @@ export function Status({ series, game, behind }: StatusProps): ReactNode {
         <Clock
           key={game.id}
           game={game}
+          clock={clock}
         />
       )}
       <PhaseTag

@@ -2,8 +2,8 @@ import type { Contender } from '@lmt/core/game/sides'
 import type { BestOf, Side } from '@lmt/core/model/series'
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../hooks/useFormat'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { SeriesPips } from '../../generic/SeriesPips'
 import { TeamLogo } from '../../generic/TeamLogo'
@@ -37,7 +37,7 @@ export const TeamBlock = memo(function TeamBlock({
   lead,
   showsLogo,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const format = useFormat()
   const navigation = useNavigation()
   const isRight = side === 'dire'

@@ -1,7 +1,7 @@
 import { contendersBySide } from '@lmt/core/game/sides'
 import type { Side } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
@@ -21,11 +21,12 @@ interface Props extends StatusProps {
 export function Header({
   series,
   game,
+  clock,
   behind,
   width,
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const contenders = contendersBySide(series, game)
   const radiantLead = game && !game.winner ? game.netWorthLead : 0
   const teamBlock = (side: Side): ReactNode => (
@@ -70,6 +71,7 @@ export function Header({
           <Status
             series={series}
             game={game}
+            clock={clock}
             behind={behind}
           />
         </Box>

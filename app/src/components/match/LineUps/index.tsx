@@ -2,8 +2,8 @@ import { draftBoard } from '@lmt/core/game/draft'
 import { NO_HERO, type GameDetail } from '@lmt/core/model/game'
 import { SIDES } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { heroName } from '../../../functions/gameNames'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
@@ -23,7 +23,7 @@ interface Props {
 
 /** The scoreboard of a draft, when there are no figures and no player has a hero yet. */
 export function LineUps({ detail, teams, isPinned }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { picks } = draftBoard(detail, true)
   return (
     <Scroll

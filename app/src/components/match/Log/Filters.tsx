@@ -1,7 +1,7 @@
 import { LOG_TYPES, type LogType } from '@lmt/core/game/log'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
+import { useStrings } from '../../../hooks/useStrings'
 import { Chip } from '../../ui/Chip'
 import { styles } from './styles'
 
@@ -16,7 +16,7 @@ export const Filters = memo(function Filters({
   chosen: Filter
   onChoose(filter: Filter): void
 }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   return (
     <ScrollView
       horizontal

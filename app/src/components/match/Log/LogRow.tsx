@@ -4,9 +4,9 @@ import type { LogEntry } from '@lmt/core/game/log'
 import isEqual from 'lodash/isEqual'
 import partition from 'lodash/partition'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { heroName } from '../../../functions/gameNames'
 import { useFormat } from '../../../hooks/useFormat'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { Glyph } from '../../items/Glyph'
@@ -116,7 +116,7 @@ export const LogRow = memo(function LogRow({
   height,
   onPress,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const [who, what] = describe(entry, teams, t, useFormat())
   const clock = formatClock(entry.atSec)
   const by = entry.earliestSec === null ? '' : t('match.log.by')

@@ -1,6 +1,6 @@
 import { SIDES, type Side } from '@lmt/core/model/series'
 import { Fragment, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
@@ -15,7 +15,7 @@ interface Props {
 
 /** Who fell in a fight, on one line however it grows, so that the row keeps its height. */
 export function Victims({ heroIds, teams }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const sides = SIDES.filter((side) => heroIds[side].length > 0)
   return (
     <Box style={styles.victims}>

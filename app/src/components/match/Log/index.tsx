@@ -8,9 +8,9 @@ import {
   useState,
   type ReactNode,
 } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FlatList, useWindowDimensions } from 'react-native'
 import type { Spot } from '../../../functions/replay'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
@@ -47,7 +47,7 @@ export const Log = memo(function Log({
   teams,
   onJump,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const rowHeight = ROW_HEIGHT * Math.max(useWindowDimensions().fontScale, 1)
   const list = useRef<FlatList<LogEntry>>(null)
   const [filter, setFilter] = useState<Filter>('all')

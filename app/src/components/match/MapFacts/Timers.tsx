@@ -2,8 +2,9 @@ import { playerKey } from '@lmt/core/game/playerKey'
 import { formatClock } from '@lmt/core/game/clock'
 import type { Player } from '@lmt/core/model/game'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { heroName } from '../../../functions/gameNames'
+import type { Beat } from '../../../hooks/useMoment'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Glyph } from '../../items/Glyph'
 import { HeroIcon } from '../../items/HeroIcon'
@@ -14,12 +15,12 @@ import { styles } from './styles'
 
 export function Respawns({
   players,
-  since,
+  beat,
 }: {
   players: Player[]
-  since: number | null
+  beat: Beat | null
 }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const dead = players.filter(({ respawnSec }) => respawnSec > 0)
   if (dead.length === 0)
     return (
@@ -44,7 +45,7 @@ export function Respawns({
       />
       <Countdown
         seconds={player.respawnSec}
-        since={since}
+        beat={beat}
         color={theme[player.side]}
         format={(seconds) => t('match.map.seconds', { seconds })}
       />
@@ -54,12 +55,12 @@ export function Respawns({
 
 export function RoshanTimer({
   seconds,
-  since,
+  beat,
 }: {
   seconds: number
-  since: number | null
+  beat: Beat | null
 }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const up = t('match.map.roshanUp')
   return (
     <Box
@@ -76,7 +77,7 @@ export function RoshanTimer({
       {seconds > 0 ? (
         <Countdown
           seconds={seconds}
-          since={since}
+          beat={beat}
           color={theme.gold}
           format={formatClock}
         />

@@ -8,9 +8,9 @@ import type { GameDetail } from '@lmt/core/model/game'
 import { SIDES, type GameHeader } from '@lmt/core/model/series'
 import difference from 'lodash/difference'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { heroName } from '../../../functions/gameNames'
-import { runningSince } from '../../../hooks/useMoment'
+import { beatOf, type MomentClock } from '../../../hooks/useMoment'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
@@ -22,6 +22,7 @@ import { Respawns, RoshanTimer } from './Timers'
 
 interface Props {
   game: GameHeader
+  clock: MomentClock
   detail: GameDetail
   teams: TeamNames
   /** A strip is one line of timers; a column, beside the map, has each label above its value. */
@@ -29,19 +30,25 @@ interface Props {
 }
 
 /** What the map cannot draw: who is waiting to respawn, Roshan, and the count of buildings. */
-export function MapFacts({ game, detail, teams, form }: Props): ReactNode {
-  const { t } = useTranslation()
-  const since = runningSince(game)
+export function MapFacts({
+  game,
+  clock,
+  detail,
+  teams,
+  form,
+}: Props): ReactNode {
+  const t = useStrings()
+  const beat = beatOf(game, clock)
   const respawns = (
     <Respawns
       players={detail.players}
-      since={since}
+      beat={beat}
     />
   )
   const roshan = (
     <RoshanTimer
       seconds={detail.roshanSec}
-      since={since}
+      beat={beat}
     />
   )
   if (form === 'strip') {

@@ -1,9 +1,9 @@
 import type { Cell } from '@lmt/core/maps/mapFile'
 import type { Player } from '@lmt/core/model/game'
 import { memo, useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { heroName } from '../../../functions/gameNames'
 import { createTrail, type Sighting } from '../../../functions/mapMarkers'
+import { useStrings } from '../../../hooks/useStrings'
 import { HeroIcon } from '../../items/HeroIcon'
 import { Glide } from '../../ui/Glide'
 import { Touchable } from '../../ui/Touchable'
@@ -22,7 +22,7 @@ const Face = memo(function Face({
   size,
   onOpen,
 }: FaceProps): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   return (
     <Touchable
       aria-label={`${heroName(t, heroId)}, ${t(`common.side.${side}`)}`}

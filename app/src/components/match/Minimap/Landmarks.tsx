@@ -9,10 +9,10 @@ import type { GameMap } from '@lmt/core/maps/maps'
 import { MAP_CELLS } from '@lmt/core/model/game'
 import { SIDES, type Side } from '@lmt/core/model/series'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, type ViewStyle } from 'react-native'
 import { faded } from '../../../colors'
 import { buildingName } from '../../../functions/gameNames'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Glyph } from '../../items/Glyph'
 import { Box } from '../../ui/Box'
@@ -38,7 +38,7 @@ export const Landmarks = memo(function Landmarks({
   loser,
   isRoshanUp,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const scale = size / MAP_CELLS
   const around = ({ x, y }: Cell, cells: number): ViewStyle => ({
     left: (x - cells / 2) * scale,

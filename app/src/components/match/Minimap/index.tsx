@@ -4,7 +4,7 @@ import { mapOf } from '@lmt/core/maps/maps'
 import type { GameDetail } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
@@ -33,7 +33,7 @@ export const Minimap = memo(function Minimap({
   speed,
   onOpenPlayer,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const glideMs = speed === 0 ? 0 : Math.max(GLIDE_MS / speed, 400)
   const map = mapOf(detail.mapVersion)
   return (

@@ -3,8 +3,8 @@ import { formatClock } from '@lmt/core/game/clock'
 import { itemSlots } from '@lmt/core/game/inventory'
 import { NO_ITEM, type Player, type Purchase } from '@lmt/core/model/game'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { itemName } from '../../../functions/gameNames'
+import { useStrings } from '../../../hooks/useStrings'
 import { ItemIcon } from '../../items/ItemIcon'
 import { Box } from '../../ui/Box'
 import { Named } from '../../ui/Caption'
@@ -19,7 +19,7 @@ function TimedItem({
   atSec,
   size,
 }: Purchase & { size: number }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const item = itemName(t, itemId)
   const clock = atSec === null ? ' ' : formatClock(atSec)
   const content = (
@@ -51,7 +51,7 @@ export const Items = memo(function Items({
   items,
   purchases,
 }: Pick<Player, 'items' | 'purchases'>): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const build = purchases.filter(
     ({ itemId, atSec }) =>
       atSec !== null && itemOf(itemId)?.kind !== 'consumable',

@@ -1,15 +1,15 @@
 import { formatClock } from '@lmt/core/game/clock'
 import { KDA_KINDS, type KdaMark } from '@lmt/core/model/game'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { minuteTicks } from '../../../functions/chart'
+import { useStrings } from '../../../hooks/useStrings'
 import { PADDING, theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Named } from '../../ui/Caption'
 import { Card } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { Path, Svg } from '../../ui/Vector'
-import { STAT_COLORS } from '../Scoreboard/Figure'
+import { STAT_COLORS } from '../Scoreboard/cells'
 import { LANE_LABEL, styles } from './styles'
 
 const LANE_HEIGHT = 20
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function KdaTimeline({ marks, clockSec, width }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const length = width - 2 * PADDING - LANE_LABEL
   const x = (atSec: number): number =>
     DOT / 2 + (atSec / Math.max(clockSec, 1)) * (length - DOT)

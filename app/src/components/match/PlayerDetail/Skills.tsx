@@ -4,9 +4,9 @@ import type { Player } from '@lmt/core/model/game'
 import countBy from 'lodash/countBy'
 import sortBy from 'lodash/sortBy'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { colors } from '../../../colors'
 import { skillName } from '../../../functions/gameNames'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Named } from '../../ui/Caption'
@@ -47,7 +47,7 @@ export const Skills = memo(function Skills({
   heroId,
   skills,
 }: Pick<Player, 'heroId' | 'skills'>): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const ordered = skills.filter(({ level }) => level !== null)
   const points = countBy(skills, 'abilityId')
   const learned = sortBy(

@@ -3,9 +3,9 @@ import { formatClock } from '@lmt/core/game/clock'
 import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { heroName, playerName } from '../../../functions/gameNames'
 import { useFormat } from '../../../hooks/useFormat'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
 import { Box } from '../../ui/Box'
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function Summary({ player, game, teamName }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const format = useFormat()
   const cooldownSec = buybackCooldownSec(player, game.clockSec)
   const shortGold = buybackCost(player) - player.gold

@@ -2,9 +2,9 @@ import { playerKey } from '@lmt/core/game/playerKey'
 import type { Player } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import { useDeferredValue, useMemo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { minutesBefore } from '../../../functions/chart'
 import { playerName } from '../../../functions/gameNames'
+import { useStrings } from '../../../hooks/useStrings'
 import type { TeamNames } from '../../../hooks/useTeamNames'
 import { theme, TOUCH } from '../../../themes'
 import { HeroIcon } from '../../items/HeroIcon'
@@ -39,7 +39,7 @@ export function PlayerDetail({
   width,
   onOpen,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   // What starts below the fold is drawn just after the panel has opened.
   const hasOpened = useDeferredValue(true, false)
   const { clockSec } = game

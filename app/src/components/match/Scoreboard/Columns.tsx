@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { STATS, type Sort } from '../../../functions/scoreboardSort'
 import { useAccent } from '../../../hooks/useAccent'
 import { tapColumn } from '../../../hooks/useScoreboardSort'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
@@ -19,7 +19,7 @@ export const Columns = memo(function Columns({
   sort: Sort
   width: number
 }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   const cells = cellsFor(width)
   const heading = (

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
@@ -8,7 +8,7 @@ import { styles } from './styles'
 
 /** What the marks on the rows mean. */
 export const Key = memo(function Key(): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const entry = (mark: ReactNode, label: string): ReactNode => (
     <Box style={styles.keyEntry}>
       {mark}

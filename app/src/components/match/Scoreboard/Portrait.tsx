@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import type { Beat } from '../../../hooks/useMoment'
 import { HeroIcon } from '../../items/HeroIcon'
 import { Box } from '../../ui/Box'
 import { Countdown } from '../Countdown'
@@ -8,14 +9,14 @@ interface Props {
   heroId: number
   /** 0 while alive. */
   respawnSec: number
-  since: number | null
+  beat: Beat | null
   hasUltimate: boolean
 }
 
 export function Portrait({
   heroId,
   respawnSec,
-  since,
+  beat,
   hasUltimate,
 }: Props): ReactNode {
   return (
@@ -28,7 +29,7 @@ export function Portrait({
       {respawnSec > 0 && (
         <Countdown
           seconds={respawnSec}
-          since={since}
+          beat={beat}
           style={styles.respawn}
         />
       )}

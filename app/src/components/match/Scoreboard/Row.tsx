@@ -1,26 +1,25 @@
 import { playerKey } from '@lmt/core/game/playerKey'
 import { AEGIS_ID } from '@lmt/core/catalogue/items'
 import type { Player } from '@lmt/core/model/game'
-import type { TFunction } from 'i18next'
 import clamp from 'lodash/clamp'
 import { memo, type ReactNode } from 'react'
 import { playerName } from '../../../functions/gameNames'
 import { STATS, type Sort } from '../../../functions/scoreboardSort'
 import type { Format } from '../../../hooks/useFormat'
+import type { Beat } from '../../../hooks/useMoment'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { ItemIcon } from '../../items/ItemIcon'
 import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
 import { Touchable } from '../../ui/Touchable'
-import { cellsFor } from './cells'
-import { Figure } from './Figure'
+import { cellsFor, STAT_COLORS } from './cells'
 import { Portrait } from './Portrait'
 import { rowLabel } from './rowLabel'
 import { styles } from './styles'
 
 interface Props {
-  t: TFunction
   format: Format
   player: Player
   sorted: Sort['column']
@@ -30,10 +29,12 @@ interface Props {
   /** False for a finished game, whose timers mean nothing. */
   isLive: boolean
   /** For the respawn countdown. */
-  since: number | null
+  beat: Beat | null
   width: number
   onOpen(playerKey: string): void
 }
+
+const Figure = memo(Text)
 
 const Items = memo(function Items({
   items,
@@ -56,17 +57,17 @@ const Items = memo(function Items({
 })
 
 export function Row({
-  t,
   format,
   player,
   sorted,
   barWidth,
   canBuyBack,
   isLive,
-  since,
+  beat,
   width,
   onOpen,
 }: Props): ReactNode {
+  const t = useStrings()
   const cells = cellsFor(width)
   const goldColor = canBuyBack ? theme.gold : theme.subtext
   // One flat box, so that a poll leaves little to draw and lay out again.
@@ -81,7 +82,7 @@ export function Row({
       <Portrait
         heroId={player.heroId}
         respawnSec={isLive ? player.respawnSec : 0}
-        since={since}
+        beat={beat}
         hasUltimate={isLive && player.ultimate === 'ready'}
       />
       <Box style={cells.owner}>
@@ -121,12 +122,15 @@ export function Row({
       {STATS.map((stat) => (
         <Figure
           key={stat}
-          stat={stat}
-          value={player[stat]}
-          isSorted={stat === sorted}
-          format={format}
+          dense
+          bold={stat === sorted}
+          color={
+            STAT_COLORS[stat] ?? (stat === sorted ? theme.text : theme.figure)
+          }
           style={cells[stat]}
-        />
+        >
+          {stat === 'netWorth' ? format.compact(player[stat]) : player[stat]}
+        </Figure>
       ))}
     </Touchable>
   )

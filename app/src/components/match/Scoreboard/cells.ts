@@ -2,6 +2,13 @@ import mapValues from 'lodash/mapValues'
 import sum from 'lodash/sum'
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native'
 import type { Stat } from '../../../functions/scoreboardSort'
+import { theme } from '../../../themes'
+
+export const STAT_COLORS: Partial<Record<Stat, string>> = {
+  kills: theme.radiant,
+  deaths: theme.dire,
+  assists: theme.gold,
+}
 
 const SHARES: Record<Stat, number> = {
   kills: 2,

@@ -6,12 +6,12 @@ import type { GameHeader } from '@lmt/core/model/series'
 import clamp from 'lodash/clamp'
 import sortBy from 'lodash/sortBy'
 import { memo, useMemo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { sortPlayers } from '../../../functions/scoreboardSort'
 import { useDebounced } from '../../../hooks/useDebounced'
 import { useFormat } from '../../../hooks/useFormat'
-import { runningSince } from '../../../hooks/useMoment'
+import { beatOf, type MomentClock } from '../../../hooks/useMoment'
 import { useScoreboardSort } from '../../../hooks/useScoreboardSort'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { Glide } from '../../ui/Glide'
 import { Notice } from '../../ui/Notice'
@@ -29,6 +29,7 @@ const SLIDE_MS = 300
 
 interface Props {
   game: GameHeader
+  clock: MomentClock
   players: Player[]
   width: number
   /** The room to fill. Without it, the board is as tall as its rows. */
@@ -38,12 +39,13 @@ interface Props {
 
 export const Scoreboard = memo(function Scoreboard({
   game,
+  clock,
   players,
   width,
   height,
   onOpenPlayer,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const format = useFormat()
   const sort = useScoreboardSort()
   const fitting = Math.floor(((height ?? 0) - FRAME_HEIGHT) / (2 * TEAM_SIZE))
@@ -96,7 +98,6 @@ export const Scoreboard = memo(function Scoreboard({
               style={place}
             >
               <Row
-                t={t}
                 format={format}
                 player={player}
                 sorted={sort.column}
@@ -106,7 +107,7 @@ export const Scoreboard = memo(function Scoreboard({
                 }
                 canBuyBack={isLive && hasBuyback(player, game.clockSec)}
                 isLive={isLive}
-                since={player.respawnSec > 0 ? runningSince(game) : null}
+                beat={player.respawnSec > 0 ? beatOf(game, clock) : null}
                 width={width}
                 onOpen={onOpenPlayer}
               />

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { MatchTab } from '../../../functions/matchLayout'
 import { useAccent } from '../../../hooks/useAccent'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
@@ -19,7 +19,7 @@ export const Tabs = memo(function Tabs({
   chosen,
   onChoose,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
   return (
     <Box

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Chip } from '../../ui/Chip'
 import { IconButton } from '../../ui/IconButton'
@@ -15,7 +15,7 @@ interface PlayProps {
 }
 
 export function PlayButton({ action, onPress }: PlayProps): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   if (action === 'wait')
     return (
       <ActivityIndicator
@@ -45,7 +45,7 @@ export const EdgeButton = memo(function EdgeButton({
   isThere,
   onPress,
 }: EdgeProps): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const isOnAir = isLive && isThere
   return (
     <Chip

@@ -1,21 +1,20 @@
 import type { GameEvent } from '@lmt/core/model/game'
 import clamp from 'lodash/clamp'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import useLatestCallback from 'use-latest-callback'
 import { shareOfClock, type Track } from '../../../functions/track'
 import { useAccent } from '../../../hooks/useAccent'
 import { useSize } from '../../../hooks/useSize'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme, TOUCH } from '../../../themes'
+import { Adjustable } from '../../ui/Adjustable'
 import { Circle, Path, Svg } from '../../ui/Vector'
 import { Scrub } from '../Scrub'
 import { Marks } from './Marks'
 import { styles, THUMB } from './styles'
 
 const MIDDLE = TOUCH / 2
-const SPOKEN_STEP = 0.02
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+const STEP = 0.02
 
 interface Props {
   track: Track
@@ -37,9 +36,9 @@ export function Slider({
   onDrag,
   onRelease,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const accent = useAccent()
-  const [{ width }, onLayout] = useSize()
+  const [{ width }, ruler] = useSize()
   const length = Math.max(width - THUMB, 1)
   const x = (at: number): number => Math.round(THUMB / 2 + at * length)
   const seekTo = useLatestCallback((touchX: number) =>
@@ -48,30 +47,14 @@ export function Slider({
 
   const line = (to: number): string => `M${x(0)} ${MIDDLE}H${x(to)}`
   return (
-    <View
-      accessible
-      role='slider'
-      aria-label={t('match.timeline.label')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(share * 100)}
-      aria-valuetext={valueText}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onSeek(
-          clamp(
-            share +
-              (nativeEvent.actionName === 'increment'
-                ? SPOKEN_STEP
-                : -SPOKEN_STEP),
-            0,
-            1,
-          ),
-        )
-      }
-      onLayout={onLayout}
+    <Adjustable
+      label={t('match.timeline.label')}
+      percent={Math.round(share * 100)}
+      valueText={valueText}
+      onStep={(steps) => onSeek(clamp(share + steps * STEP, 0, 1))}
       style={styles.slider}
     >
+      {ruler}
       <Svg
         width='100%'
         height={TOUCH}
@@ -109,6 +92,6 @@ export function Slider({
         onMove={seekTo}
         onRelease={onRelease}
       />
-    </View>
+    </Adjustable>
   )
 }

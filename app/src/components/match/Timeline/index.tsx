@@ -2,12 +2,12 @@ import { formatClock } from '@lmt/core/game/clock'
 import type { GameEvent } from '@lmt/core/model/game'
 import type { GameHeader } from '@lmt/core/model/series'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import useLatestCallback from 'use-latest-callback'
 import { hornTime } from '../../../functions/replay'
 import { shareOfClock, spotAtShare, type Track } from '../../../functions/track'
 import type { MatchOnShow } from '../../../hooks/useMatchView'
 import type { Replay } from '../../../hooks/useReplay'
+import { useStrings } from '../../../hooks/useStrings'
 import { serverNow } from '../../../services/serverClock'
 import { SyncControls } from '../../player/SyncControls'
 import { Box } from '../../ui/Box'
@@ -52,7 +52,7 @@ export function Timeline({
   track,
   events,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { replay, seek, isLive, isAtEdge, isSynced } = view
   const { playhead, moment, problem, speed } = replay
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { Session } from '../../../functions/cast/session'
 import { useTrouble } from '../../../hooks/player/useTrouble'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Text } from '../../ui/Text'
@@ -15,7 +15,7 @@ interface Props {
 
 /** The two lines of a small player. Any trouble takes the place of the details. */
 export function CastCaption({ session, title, details }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const trouble = useTrouble(session)
   return (
     <Box style={styles.caption}>

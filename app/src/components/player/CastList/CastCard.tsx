@@ -2,12 +2,12 @@ import type { Cast } from '@lmt/core/model/cast'
 import { castUrls } from '@lmt/core/views/stream'
 import { openURL } from 'expo-linking'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { isOver } from '../../../functions/cast/session'
 import { useCastText } from '../../../hooks/player/useCastText'
 import { useAccent } from '../../../hooks/useAccent'
 import { useOffline } from '../../../hooks/useOffline'
 import { useMatchSession } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { LANGUAGE_NAMES } from '../../../resources/languageNames'
 import { Box } from '../../ui/Box'
 import { Card } from '../../ui/Card'
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function CastCard({ matchId, cast }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const text = useCastText()
   const accent = useAccent()
   const offline = useOffline()

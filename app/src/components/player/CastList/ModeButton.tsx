@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { qualityUpTo, USUAL_OFFER } from '../../../functions/cast/quality'
 import type { Choice, Session } from '../../../functions/cast/session'
 import { useCastText } from '../../../hooks/player/useCastText'
 import { useAccent } from '../../../hooks/useAccent'
 import { useOffline } from '../../../hooks/useOffline'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
@@ -21,7 +21,7 @@ interface Props {
 
 /** Watch or Listen, with what it costs in an hour: the cast's own rate once that is known. */
 export function ModeButton({ choice, session }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const text = useCastText()
   const accent = useAccent()
   const offline = useOffline()

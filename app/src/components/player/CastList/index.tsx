@@ -2,9 +2,9 @@ import type { Cast } from '@lmt/core/model/cast'
 import { useLocales } from 'expo-localization'
 import partition from 'lodash/partition'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { orderCasts } from '../../../functions/cast/order'
 import { useSettings } from '../../../hooks/useSettings'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { Notice } from '../../ui/Notice'
 import { Scroll } from '../../ui/Scroll'
@@ -19,7 +19,7 @@ interface Props {
 
 /** The Streams tab. */
 export function CastList({ matchId, casts }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   // The phone's languages count even where the app does not speak them.
   const languages = [
     useSettings().language,

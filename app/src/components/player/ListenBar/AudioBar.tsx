@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { switchTo } from '../../../functions/cast/changes'
 import { USUAL_OFFER } from '../../../functions/cast/quality'
 import { scoreLine } from '../../../functions/cast/scoreLine'
@@ -10,6 +9,7 @@ import { useReturnToMatch } from '../../../hooks/player/useReturnToMatch'
 import { useAccent } from '../../../hooks/useAccent'
 import { useOffline } from '../../../hooks/useOffline'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Icon } from '../../ui/Icon'
@@ -20,7 +20,7 @@ import { PlayButton } from '../PlayButton'
 import { styles } from './styles'
 
 export function AudioBar({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const text = useCastText()
   const accent = useAccent()
   const offline = useOffline()

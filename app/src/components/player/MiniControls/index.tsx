@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { Session } from '../../../functions/cast/session'
 import { useCastText } from '../../../hooks/player/useCastText'
 import { useListedCast } from '../../../hooks/player/useListedCast'
 import { useReturnToMatch } from '../../../hooks/player/useReturnToMatch'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { IconButton } from '../../ui/IconButton'
 import { Touchable } from '../../ui/Touchable'
@@ -22,7 +22,7 @@ interface Props {
 
 /** The docked mini-player's text and buttons, beside its small picture. */
 export function MiniControls({ session, width }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const text = useCastText()
   const { stop } = usePlayer()
   const expand = useReturnToMatch(session.matchId)

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { pause, reload, resume } from '../../../functions/cast/changes'
 import { isOver, type Session } from '../../../functions/cast/session'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { IconButton } from '../../ui/IconButton'
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function PlayButton({ session, style }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { change } = usePlayer()
   const [icon, label, action] = isOver(session)
     ? (['refresh', t('common.retry'), reload] as const)

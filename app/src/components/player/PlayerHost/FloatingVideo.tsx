@@ -1,5 +1,4 @@
 import { useSyncExternalStore, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
@@ -8,6 +7,7 @@ import type { Session } from '../../../functions/cast/session'
 import { useFullScreen } from '../../../hooks/player/useFullScreen'
 import { useReturnToMatch } from '../../../hooks/player/useReturnToMatch'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { videoRoom } from '../../../services/videoRoom'
 import { Box } from '../../ui/Box'
 import { MiniControls } from '../MiniControls'
@@ -18,7 +18,7 @@ import { useVideoMotion } from './useVideoMotion'
 
 /** Glides between the rooms that screens leave for it. While listening it stays, unseen. */
 export function FloatingVideo({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { change } = usePlayer()
   const expand = useReturnToMatch(session.matchId)
   const app = useSafeAreaFrame()

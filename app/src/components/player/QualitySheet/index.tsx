@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { showSheet } from '../../../functions/cast/changes'
 import {
   DATA_SAVER_HEIGHT,
@@ -11,6 +10,7 @@ import { useCastText } from '../../../hooks/player/useCastText'
 import { useAccent } from '../../../hooks/useAccent'
 import { usePlayer } from '../../../hooks/usePlayer'
 import { useSettings } from '../../../hooks/useSettings'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
@@ -20,7 +20,7 @@ import { Sheet } from '../Sheet'
 import { styles } from './styles'
 
 export function QualitySheet({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const text = useCastText()
   const accent = useAccent()
   const { dataSaver } = useSettings()

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { showSheet } from '../../../functions/cast/changes'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { IconButton } from '../../ui/IconButton'
 import { Text } from '../../ui/Text'
@@ -21,7 +21,7 @@ interface Props {
 
 /** Keeps to the bottom right corner and dims nothing, so that the cast stays in sight. */
 export function Sheet({ title, children }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { change } = usePlayer()
   const { top, right, bottom } = useSafeAreaInsets()
   const close = (): void => change(showSheet(null))

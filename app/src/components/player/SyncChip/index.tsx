@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { releaseStats, showSheet } from '../../../functions/cast/changes'
 import type { Session } from '../../../functions/cast/session'
 import { isHeld } from '../../../functions/cast/sync'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { Chip } from '../../ui/Chip'
 
 export function SyncChip({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { change } = usePlayer()
   const isWaiting = isHeld(session.sync)
   return (

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { nudge } from '../../../functions/cast/changes'
 import { NUDGE_MS } from '../../../functions/cast/sync'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { styles } from './styles'
 
 /** −5 s and +5 s, on either side of the delay that they change. */
 export function Nudges({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { change } = usePlayer()
   return (
     <Box style={styles.nudges}>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { releaseStats, showSheet } from '../../../functions/cast/changes'
 import { isHeld } from '../../../functions/cast/sync'
 import { useCastText } from '../../../hooks/player/useCastText'
@@ -8,12 +7,13 @@ import {
   useMatchSession,
   usePlayer,
 } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { Chip } from '../../ui/Chip'
 import { Nudges } from './Nudges'
 
 /** The end of the timeline bar while a delay is set. */
 export function SyncControls({ matchId }: { matchId: string }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const text = useCastText()
   const { change } = usePlayer()
   const session = useMatchSession(matchId)

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Platform, TextInput } from 'react-native'
 import { parseClock } from '../../../functions/cast/clock'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ClockField({ remark, onSubmit }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const [typed, setTyped] = useState('')
   const submit = (): void => onSubmit(parseClock(typed))
   return (

@@ -1,7 +1,8 @@
 import { formatClock } from '@lmt/core/game/clock'
 import type { GameHeader } from '@lmt/core/model/series'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import type { MomentClock } from '../../../hooks/useMoment'
+import { useStrings } from '../../../hooks/useStrings'
 import { useTickingClock } from '../../../hooks/useTickingClock'
 import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
@@ -13,13 +14,14 @@ const STEPS_BACK_SEC = [300, 120, 30, 10]
 
 interface Props {
   game: GameHeader
+  clock: MomentClock
   onPick(clockSec: number): void
 }
 
 /** Running clocks, for the fan to tap the one that is nearest to the cast's. */
-export function ClockPicks({ game, onPick }: Props): ReactNode {
-  const { t } = useTranslation()
-  const shownSec = useTickingClock(game)
+export function ClockPicks({ game, clock, onPick }: Props): ReactNode {
+  const t = useStrings()
+  const shownSec = useTickingClock(game, clock)
   const steps = STEPS_BACK_SEC.filter((step) => step < shownSec)
   if (steps.length === 0) return null
   return (

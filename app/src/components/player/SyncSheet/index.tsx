@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import {
   holdStats,
   showSheet,
@@ -10,8 +9,8 @@ import type { Session } from '../../../functions/cast/session'
 import { useCastMoment } from '../../../hooks/player/useCastMoment'
 import { useCastText } from '../../../hooks/player/useCastText'
 import { useAccent } from '../../../hooks/useAccent'
-import { MomentContext } from '../../../hooks/useMoment'
 import { useCastDelay, usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
@@ -23,7 +22,7 @@ import { styles } from './styles'
 import { useClockSync } from './useClockSync'
 
 export function SyncSheet({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const text = useCastText()
   const accent = useAccent()
   const { change } = usePlayer()
@@ -42,12 +41,11 @@ export function SyncSheet({ session }: { session: Session }): ReactNode {
         onSubmit={(clockSec) => syncTo(clockSec) && close()}
       />
       {game && (
-        <MomentContext value={{ lagMs: delayMs, frozenAt }}>
-          <ClockPicks
-            game={game}
-            onPick={syncTo}
-          />
-        </MomentContext>
+        <ClockPicks
+          game={game}
+          clock={{ lagMs: delayMs, frozenAt }}
+          onPick={syncTo}
+        />
       )}
       <Chip
         icon='pause'

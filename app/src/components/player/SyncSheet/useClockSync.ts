@@ -1,6 +1,5 @@
 import { LONGEST_CAST_DELAY_MS } from '@lmt/core/model/cast'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { setDelay } from '../../../functions/cast/changes'
 import { placeClock } from '../../../functions/cast/clock'
 import type { Session } from '../../../functions/cast/session'
@@ -8,6 +7,7 @@ import { useCastFeed } from '../../../hooks/player/useCastFeed'
 import { useCastText } from '../../../hooks/player/useCastText'
 import { useHistory } from '../../../hooks/useHistory'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { serverNow } from '../../../services/serverClock'
 
 interface ClockSync {
@@ -18,7 +18,7 @@ interface ClockSync {
 }
 
 export function useClockSync(session: Session): ClockSync {
-  const { t } = useTranslation()
+  const t = useStrings()
   const text = useCastText()
   const { change } = usePlayer()
   const [remark, setRemark] = useState<string | null>(null)

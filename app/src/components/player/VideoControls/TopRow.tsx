@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { resize, showSheet, switchTo } from '../../../functions/cast/changes'
 import { qualityUpTo } from '../../../functions/cast/quality'
 import type { Session } from '../../../functions/cast/session'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { Icon } from '../../ui/Icon'
 import { IconButton } from '../../ui/IconButton'
@@ -12,7 +12,7 @@ import { Touchable } from '../../ui/Touchable'
 import { styles } from './styles'
 
 export function TopRow({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { change, stop, maxHeight } = usePlayer()
   const { cast, offer } = session
   const isFull = session.size === 'full'

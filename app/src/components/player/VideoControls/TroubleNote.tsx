@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 import { reload } from '../../../functions/cast/changes'
 import type { Trouble } from '../../../functions/cast/session'
 import { usePlayer } from '../../../hooks/usePlayer'
+import { useStrings } from '../../../hooks/useStrings'
 import { theme } from '../../../themes'
 import { Box } from '../../ui/Box'
 import { Chip } from '../../ui/Chip'
@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text'
 import { styles } from './styles'
 
 export function TroubleNote({ trouble }: { trouble: Trouble }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const { change } = usePlayer()
   return (
     <Box

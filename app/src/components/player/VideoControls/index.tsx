@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Session } from '../../../functions/cast/session'
 import { isHeld } from '../../../functions/cast/sync'
 import { useTrouble } from '../../../hooks/player/useTrouble'
+import { useStrings } from '../../../hooks/useStrings'
 import { Box } from '../../ui/Box'
 import { PlayButton } from '../PlayButton'
 import { SyncChip } from '../SyncChip'
@@ -16,7 +16,7 @@ const SHOWN_MS = 4000
 
 /** They fade while the cast plays, since they cover its clock, and come back on a tap. */
 export function VideoControls({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const insets = useSafeAreaInsets()
   const trouble = useTrouble(session)
   const [wakes, setWakes] = useState(1)

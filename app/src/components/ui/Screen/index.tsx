@@ -1,16 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
 import { use, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { SafeAreaView } from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStrings } from '../../../hooks/useStrings'
 import { OfflineBar } from '../../generic/OfflineBar'
 import { Box } from '../Box'
 import { IconButton } from '../IconButton'
 import { Text } from '../Text'
 import { styles } from './styles'
-
-/** A tab bar already keeps clear of the home bar. */
-const ABOVE_TAB_BAR = ['top', 'left', 'right'] as const
 
 interface Props {
   title: string
@@ -35,14 +32,19 @@ export function Screen({
   updatedAt,
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation()
+  const t = useStrings()
   const navigation = useNavigation()
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined
+  const insets = useSafeAreaInsets()
+  const clearance = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    // A tab bar already keeps clear of the home bar.
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  }
   return (
-    <SafeAreaView
-      edges={hasTabBar ? ABOVE_TAB_BAR : undefined}
-      style={styles.screen}
-    >
+    <Box style={[styles.screen, clearance]}>
       <Box
         style={[
           styles.bar,
@@ -78,6 +80,6 @@ export function Screen({
       </Box>
       <OfflineBar updatedAt={updatedAt} />
       {children}
-    </SafeAreaView>
+    </Box>
   )
 }
