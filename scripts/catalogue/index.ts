@@ -1,19 +1,13 @@
 // Writes the bundled catalogue, from npm packages, into git-ignored `generated` folders.
 import { patch } from 'dotaconstants'
 import { abilityRows } from './abilities'
-import { glyphsModule } from './glyphs'
+import { writeGlyphFont } from './glyphFont'
 import { writeHeroIcons } from './heroIcons'
 import { heroRows, talentRows } from './heroes'
 import { writeIconFont } from './iconFont'
 import { itemRows } from './items'
 import { mapsModule } from './maps'
-import {
-  APP_FOLDER,
-  CORE_FOLDER,
-  emptyFolders,
-  tableModule,
-  write,
-} from './output'
+import { CORE_FOLDER, emptyFolders, tableModule, write } from './output'
 
 await emptyFolders()
 
@@ -43,7 +37,7 @@ await Promise.all([
     `export const patchDates: Record<string, number> = ${JSON.stringify(patchDates)}`,
   ),
   write(CORE_FOLDER, 'maps.ts', await mapsModule()),
-  write(APP_FOLDER, 'glyphs.ts', glyphsModule(Object.values(items))),
+  writeGlyphFont(Object.values(items)),
   writeHeroIcons(),
   writeIconFont(),
 ])

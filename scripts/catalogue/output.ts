@@ -30,3 +30,17 @@ export const tableModule = (
 ): string =>
   `import type { ${rowType} } from '../rows'
 export const ${name}: Record<number, ${rowType}> = ${JSON.stringify(rows)}`
+
+/** A font of pictures, and the module that gives each picture's code point. */
+export async function writeFont(
+  name: string,
+  codes: Record<string, number>,
+  bytes: Uint8Array,
+): Promise<void> {
+  await writeFile(new URL(`${name}s.ttf`, APP_FOLDER), bytes)
+  await write(
+    APP_FOLDER,
+    `${name}s.ts`,
+    `export const ${name}Codes = ${JSON.stringify(codes)}\nexport const ${name}Font: number = require('./${name}s.ttf')`,
+  )
+}

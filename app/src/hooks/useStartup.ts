@@ -1,5 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
+import { loadGlyphs } from '../components/items/Glyph'
 import { loadIcons } from '../components/ui/Icon'
 import { keepCacheSaved, restoreCache } from '../services/cache'
 import { loadSettings, type Settings } from '../services/settings'
@@ -10,7 +11,7 @@ void preventAutoHideAsync()
 export function useStartup(): { settings: Settings } | null {
   const [startup, setStartup] = useState<{ settings: Settings } | null>(null)
   useEffect(() => {
-    void loadIcons().catch(() => {})
+    void Promise.allSettled([loadIcons(), loadGlyphs()])
     // An unreadable cache is only an empty one.
     void Promise.all([loadSettings(), restoreCache().catch(() => {})]).then(
       ([settings]) => {

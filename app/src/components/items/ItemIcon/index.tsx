@@ -1,7 +1,7 @@
 import { itemOf } from '@lmt/core/catalogue/items'
 import { NO_ITEM } from '@lmt/core/model/game'
 import { memo, type ReactNode } from 'react'
-import { theme } from '../../../themes'
+import { Box } from '../../ui/Box'
 import { Glyph } from '../Glyph'
 import { UnknownIcon } from '../UnknownIcon'
 import { styles } from './styles'
@@ -14,7 +14,9 @@ export const ItemIcon = memo(function ItemIcon({
   size: number
 }): ReactNode {
   const item = itemOf(itemId)
-  if (!item && itemId !== NO_ITEM)
+  if (itemId === NO_ITEM)
+    return <Box style={[styles.slot, { width: size, height: size }]} />
+  if (!item)
     return (
       <UnknownIcon
         id={itemId}
@@ -23,9 +25,9 @@ export const ItemIcon = memo(function ItemIcon({
     )
   return (
     <Glyph
-      name={item?.glyph ?? ''}
+      name={item.glyph}
       size={size}
-      color={item?.tint ?? theme.line}
+      color={item.tint}
       style={styles.slot}
     />
   )

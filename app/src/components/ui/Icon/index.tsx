@@ -1,14 +1,14 @@
-import createIconSet from '@expo/vector-icons/createIconSet'
 import type { ReactNode } from 'react'
 import { iconCodes, iconFont } from '../../../generated/icons'
 import { theme } from '../../../themes'
+import { iconSet } from './iconSet'
 
 /** Add one in scripts/catalogue/iconNames.ts. */
 export type IconName = keyof typeof iconCodes
 
-const MaterialIcons = createIconSet(iconCodes, 'material', iconFont)
+const { Letter, load } = iconSet('material', iconCodes, iconFont)
 
-export const loadIcons = (): Promise<void> => MaterialIcons.loadFont()
+export const loadIcons = load
 
 interface Props {
   name: IconName
@@ -22,8 +22,7 @@ export function Icon({
   color = theme.text,
 }: Props): ReactNode {
   return (
-    <MaterialIcons
-      aria-hidden
+    <Letter
       name={name}
       size={size}
       color={color}

@@ -50,6 +50,16 @@
     -webkit-box-orient: vertical;
   }
 
+  .icon {
+    flex-shrink: 0;
+    width: 1em;
+    height: 1em;
+    font-weight: normal;
+    line-height: 1;
+    white-space: nowrap;
+    user-select: none;
+  }
+
   .down,
   .across {
     flex: 1 1 auto;
