@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native'
+import type { Cell } from '@lmt/core/maps/mapFile'
+import { StyleSheet, type ViewStyle } from 'react-native'
 import { colors, faded } from '../../../colors'
 import { RADIUS, theme } from '../../../themes'
 
@@ -14,6 +15,17 @@ export const terrainColors = {
   forests: faded(colors.night, 0.42),
   lanes: faded(colors.white, 0.11),
 }
+
+export const squareAt = (
+  { x, y }: Cell,
+  cells: number,
+  scale: number,
+): ViewStyle => ({
+  left: (x - cells / 2) * scale,
+  top: (y - cells / 2) * scale,
+  width: cells * scale,
+  height: cells * scale,
+})
 
 export const styles = StyleSheet.create({
   map: {
