@@ -3,6 +3,7 @@ import { uncombined } from '@lmt/core/game/inventory'
 import { NO_ITEM, type Player, type Purchase } from '@lmt/core/model/game'
 import sortBy from 'lodash/sortBy'
 import type { FramePlayer } from '../../sources/frames'
+import { mayBeFromBackpack } from './backpack'
 
 /** These fall to the ground on death, for anyone to take. */
 const DROPPED_ON_DEATH = new Set(['gem', 'rapier', 'caster_rapier'])
@@ -57,14 +58,16 @@ export function advancePurchases(
   const ownedIds = uncombined(purchases).map(({ itemId }) => itemId)
   const unowned = without(line.items, ownedIds)
   const fresh = without(arrived, without(arrived, unowned))
-  const bought = without(
-    fresh,
-    disassembledParts(fresh, without(items, line.items)),
-  )
+  const departed = without(items, line.items)
+  const bought = without(fresh, disassembledParts(fresh, departed))
+  const timeOf = (itemId: number): number | null =>
+    held && atSec !== null && mayBeFromBackpack(held, departed, itemId, atSec)
+      ? null
+      : atSec
   // Dearest first, so that a new whole does not use up a part that came with it.
   return purchases.concat(
     sortBy(bought, (itemId) => -(itemOf(itemId)?.cost ?? 0))
       .filter((itemId) => !wasPickedUp(itemId, line.netWorth - netWorth))
-      .map((itemId) => ({ itemId, atSec })),
+      .map((itemId) => ({ itemId, atSec: timeOf(itemId) })),
   )
 }

@@ -1,5 +1,5 @@
 import { itemSlots } from '@lmt/core/game/inventory'
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { gameFrom, slotsOf } from '../../support/gameScript'
 
 const [
@@ -89,6 +89,33 @@ test('a Rapier from the ground is not bought', () => {
 
 test('what was held at first sight never gets a time', () => {
   expect(bought([BLINK], [], [BLINK])).toEqual([[BLINK, null]])
+})
+
+describe('with six full slots in a game joined midway', () => {
+  const FULL = [BRACER, BRACER, BRACER, BRACER, OGRE_AXE, HAMMER]
+  const logged = (
+    { from = 1800, at = 1830, netWorth = 12_000 },
+    ...last: number[]
+  ) =>
+    gameFrom(from, (s) =>
+      Object.assign(s.hero(1), { items: FULL, netWorth, gold: 3000 }),
+    )
+      .until(at - 5)
+      .at(at, (s) => (s.hero(1).items = slotsOf(...FULL.slice(0, 4), ...last)))
+      .log('purchase')
+      .map(({ itemId }) => itemId)
+
+  test('an item that is swapped in at once is not logged', () =>
+    expect(logged({}, OGRE_AXE, BLINK)).toEqual([]))
+
+  test('one that is built, paid for now, or comes late is logged', () => {
+    expect(logged({}, BKB)).toEqual([BKB])
+    expect(logged({ netWorth: 7700 }, OGRE_AXE, BLINK)).toEqual([BLINK])
+    expect(logged({ at: 2105 }, OGRE_AXE, BLINK)).toEqual([BLINK])
+  })
+
+  test('a game followed from the horn has no such doubt', () =>
+    expect(logged({ from: 0, at: 60 }, OGRE_AXE, BLINK)).toEqual([BLINK]))
 })
 
 test('case 17: an unknown item is logged by its id', () => {
