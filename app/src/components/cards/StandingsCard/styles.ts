@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
     gap: GAP,
   },
   ruled: { borderTopWidth: 1, borderTopColor: theme.raised },
-  place: { width: 20, textAlign: 'center' },
+  place: { minWidth: 24, textAlign: 'center' },
   name: { flex: 1 },
   figure: { width: 22, textAlign: 'center' },
 })
