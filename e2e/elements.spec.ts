@@ -1,4 +1,6 @@
-// What the web draws with its own elements: keys and motion.
+// What the web draws with its own elements: keys, motion and glyphs.
+import { readFile } from 'node:fs/promises'
+import { icons } from '@iconify-json/game-icons'
 import type { Page } from '@playwright/test'
 import { expect, test } from './support/fixtures'
 import { rows } from './support/matchScreen'
@@ -45,4 +47,40 @@ test('a keyboard opens tabs and players', async ({ page, source, standIn }) => {
   await page.getByRole('button', { name: 'Close' }).press('Space')
   await page.getByRole('tab', { name: 'Log' }).press('Enter')
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Log')
+})
+
+test('every letter of the glyph font is its drawing', async ({
+  page,
+  standIn,
+}) => {
+  await (await standIn()).open()
+  const source = await readFile('app/src/generated/glyphs.ts', 'utf8')
+  const codes: Record<string, number> = JSON.parse(/\{.*\}/.exec(source)![0])
+  const glyphs = Object.entries(codes).map(([name, code]) => ({
+    name,
+    code,
+    path: / d="([^"]+)"/.exec(icons.icons[name]!.body)![1],
+  }))
+  await page.waitForFunction(() =>
+    [...document.fonts].some(
+      ({ family, status }) => family.includes('glyphs') && status === 'loaded',
+    ),
+  )
+  const unlike = await page.evaluate(
+    (all) =>
+      all.filter(({ code, path }) => {
+        const pen = new OffscreenCanvas(576, 576).getContext('2d')!
+        pen.font = '576px glyphs'
+        pen.fillText(String.fromCodePoint(code), 0, 576)
+        pen.globalCompositeOperation = 'xor'
+        pen.translate(32, 32)
+        pen.fill(new Path2D(path))
+        const { data } = pen.getImageData(0, 0, 576, 576)
+        // What only one of the two covers: a hundredth of the square at most.
+        return data.filter((alpha) => alpha > 200).length > 576 ** 2 / 100
+      }),
+    glyphs,
+  )
+  expect(glyphs.length).toBeGreaterThan(100)
+  expect(unlike.map(({ name }) => name)).toEqual([])
 })

@@ -107,6 +107,18 @@ test('every panel shows the moment that the fan dragged to, from one download', 
   await expect(clock(page)).toHaveText(/^2[5-9]:/)
 })
 
+test('keys move the timeline', async ({ page, openAt }) => {
+  await openAt({ game: SPIRIT_LIQUID_2, clock: 900 }, /^15:\d\d$/)
+  const slider = page.getByRole('slider')
+  await slider.press('ArrowLeft')
+  await expect(clock(page)).toHaveText(/^14:/)
+  await slider.press('Home')
+  await expect(slider).toHaveAttribute('aria-valuetext', 'Draft')
+  await slider.press('End')
+  await expect(clock(page)).toHaveText(/^1[56]:/)
+  await expect(page.getByText('Replay')).toBeHidden()
+})
+
 test('a tap on a log row jumps to it', async ({ page, openAt }) => {
   await openAt({ game: SPIRIT_LIQUID_2, clock: 900 }, /^15:\d\d$/)
   await openTab(page, 'Log')

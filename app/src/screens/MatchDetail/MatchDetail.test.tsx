@@ -124,6 +124,16 @@ test('nine players, the map, the log and the graphs all draw', async () => {
   expect(screen.getByText('+3,400')).toBeOnTheScreen()
 })
 
+test('a screen reader steps the timeline back', async () => {
+  await openMatch(aGame())
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  })
+  await waitFor(() =>
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 98 }),
+  )
+})
+
 test('the clock ticks between polls', async () => {
   await openMatch(aGame(), aHeader({ updatedAt: Date.now() }))
   expect(
