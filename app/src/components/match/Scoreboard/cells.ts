@@ -46,6 +46,8 @@ const createCells = (isOneLine: boolean, fontSize: number): Cells =>
       width: isOneLine
         ? (ONE_LINE.figuresWidth * share) / WHOLE
         : `${(LINE_PERCENT * share) / WHOLE}%`,
+      minWidth: 0,
+      flexShrink: 0,
       textAlign: 'right',
       fontSize,
     })),

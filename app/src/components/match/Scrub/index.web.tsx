@@ -17,6 +17,8 @@ export const Scrub = memo(function Scrub({
       style={{ ...COVER, touchAction: isInList ? 'pan-y' : 'none' }}
       onPointerDown={(event) => {
         if (event.button !== 0) return
+        // Spares a second, mouse event for every move.
+        event.preventDefault()
         event.currentTarget.setPointerCapture(event.pointerId)
         follow(event)
       }}

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react'
 import { createStyler } from '../web/styler'
 import type { GlideProps } from './index'
 
-const styled = createStyler('box glide')
+const gliding = createStyler('box glide')
+/** A jump is cheaper to style with no transition at all. */
+const jumping = createStyler('box')
 
 export function Glide({
   x,
@@ -12,15 +14,17 @@ export function Glide({
   style,
   children,
 }: GlideProps): ReactNode {
-  const { className, style: inline } = styled(style)
+  const { className, style: inline } = (ms > 0 ? gliding : jumping)(style)
   return (
     <div
       className={className}
       style={{
         ...inline,
         transform: `translate(${x}px, ${y}px)`,
-        transitionDuration: `${ms}ms`,
-        transitionTimingFunction: easing,
+        ...(ms > 0 && {
+          transitionDuration: `${ms}ms`,
+          transitionTimingFunction: easing,
+        }),
       }}
     >
       {children}
