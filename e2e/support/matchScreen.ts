@@ -6,7 +6,7 @@ export const clock = (page: Page) => page.getByRole('timer')
 
 /** The tab on show. The others stay in the panel, hidden, and their text must not count. */
 export const shownTab = (page: Page) =>
-  page.getByRole('tabpanel').locator('> :visible')
+  page.getByRole('tabpanel').locator('> :visible:not(:empty)')
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click()
