@@ -22,3 +22,7 @@ export function itemOf(id: number): Item | undefined {
   const [name, iconKey, cost, kind, glyph, tint, componentIds] = row
   return { id, name, iconKey, cost, kind, glyph, tint, componentIds }
 }
+
+/** An item that the catalogue lacks costs nothing and has no parts. */
+export const costOf = (id: number): number => itemOf(id)?.cost ?? 0
+export const partsOf = (id: number): number[] => itemOf(id)?.componentIds ?? []

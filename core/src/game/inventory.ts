@@ -1,9 +1,9 @@
-import { itemOf } from '../catalogue/items'
+import { partsOf } from '../catalogue/items'
 import { NO_ITEM, type Player, type Purchase } from '../model/game'
 
 /** A part that never showed in a slot may still have been built from parts that did. */
 function useUp(owned: Purchase[], itemId: number): void {
-  for (const partId of itemOf(itemId)?.componentIds ?? []) {
+  for (const partId of partsOf(itemId)) {
     const index = owned.findIndex((purchase) => purchase.itemId === partId)
     if (index >= 0) owned.splice(index, 1)
     else useUp(owned, partId)

@@ -1,14 +1,12 @@
-import { itemOf } from '@lmt/core/catalogue/items'
+import { costOf, partsOf } from '@lmt/core/catalogue/items'
 import { NO_ITEM, type Player } from '@lmt/core/model/game'
 import sumBy from 'lodash/sumBy'
 
 /** By then, nearly all that will ever leave a backpack has done so. */
 const SETTLING_MINUTES = 5
 
-const costOf = (itemId: number): number => itemOf(itemId)?.cost ?? 0
-
 const isPartOf = (wholeId: number, itemId: number): boolean =>
-  (itemOf(wholeId)?.componentIds ?? []).some(
+  partsOf(wholeId).some(
     (partId) => partId === itemId || isPartOf(partId, itemId),
   )
 

@@ -1,4 +1,4 @@
-import { itemOf } from '@lmt/core/catalogue/items'
+import { costOf, itemOf, partsOf } from '@lmt/core/catalogue/items'
 import { uncombined } from '@lmt/core/game/inventory'
 import { NO_ITEM, type Player, type Purchase } from '@lmt/core/model/game'
 import sortBy from 'lodash/sortBy'
@@ -35,9 +35,7 @@ function wasPickedUp(itemId: number, netWorthGain: number): boolean {
 /** Parts that appear just as their whole leaves the slots come from taking it apart. */
 function disassembledParts(arrived: number[], departed: number[]): number[] {
   return departed.flatMap((itemId) => {
-    const parts = (itemOf(itemId)?.componentIds ?? []).filter((partId) =>
-      arrived.includes(partId),
-    )
+    const parts = partsOf(itemId).filter((partId) => arrived.includes(partId))
     return parts.length > 1 ? parts : []
   })
 }
@@ -66,7 +64,7 @@ export function advancePurchases(
       : atSec
   // Dearest first, so that a new whole does not use up a part that came with it.
   return purchases.concat(
-    sortBy(bought, (itemId) => -(itemOf(itemId)?.cost ?? 0))
+    sortBy(bought, (itemId) => -costOf(itemId))
       .filter((itemId) => !wasPickedUp(itemId, line.netWorth - netWorth))
       .map((itemId) => ({ itemId, atSec: timeOf(itemId) })),
   )
