@@ -1,15 +1,19 @@
-import type { ParseKeys, TFunction, TOptions } from 'i18next'
+import type { i18n, ParseKeys, TFunction, TOptions } from 'i18next'
 import memoize from 'lodash/memoize'
 import { createContext, use, useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 const StringsContext = createContext<TFunction | null>(null)
 
-/** A string with nothing to fill in is looked up once. */
-function remembering(t: TFunction): TFunction {
-  const plain = memoize((key: ParseKeys) => t(key))
+/** Looks each string up once, and after that only fills in its values. */
+function remembering(t: TFunction, { services, language }: i18n): TFunction {
+  const template = memoize((key: ParseKeys) =>
+    t(key, { skipInterpolation: true }),
+  )
   return ((key: ParseKeys, values?: TOptions) =>
-    values ? t(key, values) : plain(key)) as TFunction
+    values
+      ? services.interpolator.interpolate(template(key), values, language, {})
+      : template(key)) as TFunction
 }
 
 /** Follows the language once for the whole app: `useTranslation` runs a dozen hooks in each part that calls it. */
@@ -18,8 +22,8 @@ export function StringsProvider({
 }: {
   children: ReactNode
 }): ReactNode {
-  const { t } = useTranslation()
-  const strings = useMemo(() => remembering(t), [t])
+  const { t, i18n } = useTranslation()
+  const strings = useMemo(() => remembering(t, i18n), [t, i18n])
   return <StringsContext value={strings}>{children}</StringsContext>
 }
 
