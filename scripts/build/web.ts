@@ -20,9 +20,11 @@ async function compress(path: string): Promise<void> {
   ])
 }
 
-// The web app talks to the origin that served it, whatever address the phones are given.
 await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIR], {
+  // The web app talks to the origin that served it, whatever address the phones are given.
   API_URL: '',
+  // An import is then a plain value, not a getter that every redraw calls.
+  EXPO_UNSTABLE_LIVE_BINDINGS: 'false',
 })
 await rm(join(OUTPUT_DIR, 'metadata.json'))
 const files = await readdir(OUTPUT_DIR, { recursive: true })
