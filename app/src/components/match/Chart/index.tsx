@@ -90,7 +90,10 @@ export function Chart({
 
   return (
     <Card style={[styles.card, { width }]}>
-      <Box style={styles.heading}>
+      <Box
+        collapsable
+        style={styles.heading}
+      >
         <Text
           bold
           dense

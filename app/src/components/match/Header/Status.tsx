@@ -100,7 +100,10 @@ export function Status({
   const hasClock =
     game && phase !== 'between' && (game.status === 'live' || game.clockSec > 0)
   return (
-    <Box style={styles.status}>
+    <Box
+      collapsable
+      style={styles.status}
+    >
       {hasClock && (
         <Clock
           key={game.id}

@@ -48,9 +48,15 @@ export function Header({
   const wins = { a: contenders.radiant.wins, b: contenders.dire.wins }
   return (
     <Card style={styles.card}>
-      <Box style={styles.teams}>
+      <Box
+        collapsable
+        style={styles.teams}
+      >
         {teamBlock('radiant')}
-        <Box style={styles.score}>
+        <Box
+          collapsable
+          style={styles.score}
+        >
           {hasKills ? (
             <Kills
               radiant={game.killsRadiant}

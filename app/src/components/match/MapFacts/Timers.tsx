@@ -35,6 +35,7 @@ export function Respawns({
     <Box
       key={playerKey(player)}
       accessible
+      collapsable
       role='img'
       aria-label={`${heroName(t, player.heroId)}, ${t('match.scoreboard.respawn', { seconds: player.respawnSec })}`}
       style={styles.timer}
@@ -65,6 +66,7 @@ export function RoshanTimer({
   return (
     <Box
       accessible
+      collapsable
       role='img'
       aria-label={`${t('match.map.roshan')}, ${seconds > 0 ? formatClock(seconds) : up}`}
       style={styles.timer}

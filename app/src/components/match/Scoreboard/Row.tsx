@@ -85,7 +85,10 @@ export function Row({
         beat={beat}
         hasUltimate={isLive && player.ultimate === 'ready'}
       />
-      <Box style={cells.owner}>
+      <Box
+        collapsable
+        style={cells.owner}
+      >
         <Text
           bold
           dense

@@ -7,6 +7,7 @@ export type BoxProps = Pick<
   | 'children'
   | 'testID'
   | 'accessible'
+  | 'collapsable'
   | 'role'
   | 'aria-label'
   | 'aria-hidden'

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react'
 import { createStyler } from '../web/styler'
 import type { BoxProps } from './index'
 
-const styled = createStyler('box')
+const layered = createStyler('box')
+const collapsed = createStyler('box collapsed')
 
 export function Box(props: BoxProps): ReactNode {
+  const styled = props.collapsable ? collapsed : layered
   const { className, style } = styled(props.style)
   return (
     <div

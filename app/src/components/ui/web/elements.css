@@ -20,6 +20,12 @@
     min-height: 0;
   }
 
+  /* Painted with its parent. A layer of its own pays only while nothing in it changes. */
+  .collapsed {
+    position: static;
+    z-index: auto;
+  }
+
   .text {
     font: inherit;
     font-family:
