@@ -23,6 +23,7 @@ import { Overview } from './Overview'
 import { Panel } from './Panel'
 import { styles } from './styles'
 import { TabPage } from './TabPage'
+import { useTabs } from './useTabs'
 
 const STATS_SHARE = 0.42
 const STATS_WIDTH = { least: 390, most: 560 }
@@ -30,9 +31,12 @@ const STATS_WIDTH = { least: 390, most: 560 }
 export function Body({
   series,
   view,
+  isDragging,
 }: {
   series: Series
   view: MatchOnShow
+  /** Whether a finger is on the timeline. */
+  isDragging: boolean
 }): ReactNode {
   const { header: game, detail, clock, replay } = view
   const screen = useWindowDimensions()
@@ -45,7 +49,7 @@ export function Body({
     [screen.width, screen.height, cast],
   )
   const teams = useTeamNames(series, game)
-  const [chosenTab, setTab] = useState<MatchTab>('scoreboard')
+  const { tab, drawn, choose } = useTabs(layout.tabs, isDragging)
   const [openKey, onOpenPlayer] = useState<string | null>(null)
   const [{ height }, ruler] = useSize()
 
@@ -75,9 +79,6 @@ export function Body({
   const overviewWidth = room - width - GAP
   const isHeaderAside = hasOverview && layout.headerAboveOverview
   const headerWidth = isHeaderAside ? overviewWidth : width
-  const tab = layout.tabs.includes(chosenTab)
-    ? chosenTab
-    : (layout.tabs[0] as MatchTab)
 
   const header = (
     <Header
@@ -167,14 +168,14 @@ export function Body({
           <Tabs
             tabs={layout.tabs}
             chosen={tab}
-            onChoose={setTab}
+            onChoose={choose}
           />
           <Box
             role='tabpanel'
             style={styles.fill}
           >
             {ruler}
-            {layout.tabs.map((page) => (
+            {drawn.map((page) => (
               <TabPage
                 key={page}
                 isShown={page === tab}

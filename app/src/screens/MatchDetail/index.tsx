@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { QueryNotice } from '../../components/generic/QueryNotice'
 import { GamePicker } from '../../components/match/GamePicker'
 import { Timeline } from '../../components/match/Timeline'
@@ -21,6 +21,7 @@ function Page({
   const t = useStrings()
   const view = useMatchView(matchId, edge)
   const { feed, series, header, detail, track } = view
+  const [isDragging, setDragging] = useState(false)
   return (
     <Screen
       pushed
@@ -47,6 +48,7 @@ function Page({
         <Body
           series={series}
           view={view}
+          isDragging={isDragging}
         />
       ) : (
         <QueryNotice query={feed} />
@@ -58,6 +60,7 @@ function Page({
           game={header}
           track={track}
           events={detail.events}
+          onDragging={setDragging}
         />
       )}
     </Screen>

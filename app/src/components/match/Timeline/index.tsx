@@ -25,6 +25,7 @@ interface Props {
   game: GameHeader
   track: Track
   events: GameEvent[]
+  onDragging(isDragging: boolean): void
 }
 
 function thumbShare(
@@ -51,6 +52,7 @@ export function Timeline({
   game,
   track,
   events,
+  onDragging,
 }: Props): ReactNode {
   const t = useStrings()
   const { replay, seek, isLive, isAtEdge, isSynced } = view
@@ -115,9 +117,13 @@ export function Timeline({
           onSeek={seekShare}
           onDrag={(share) => {
             setGripped(buttons)
+            onDragging(true)
             seekShare(share)
           }}
-          onRelease={() => setGripped(null)}
+          onRelease={() => {
+            setGripped(null)
+            onDragging(false)
+          }}
         />
         {buttons.speed && (
           <Chip
