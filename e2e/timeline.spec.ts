@@ -107,6 +107,30 @@ test('every panel shows the moment that the fan dragged to, from one download', 
   await expect(clock(page)).toHaveText(/^2[5-9]:/)
 })
 
+test('a drag draws no unopened tab, and an opened one keeps its place', async ({
+  page,
+  openAt,
+}) => {
+  await openAt({ game: SPIRIT_LIQUID_2, clock: 1500 }, /^25:\d\d$/)
+  const hiddenMap = page.getByRole('group', {
+    name: 'Map',
+    includeHidden: true,
+  })
+  const filter = page.getByRole('radio', { name: 'Kills' })
+  await openTab(page, 'Log')
+  await filter.click()
+  await openTab(page, 'Scoreboard')
+  await expect(hiddenMap).toBeAttached()
+
+  await page.getByRole('slider').hover()
+  await page.mouse.down()
+  await expect(hiddenMap).not.toBeAttached()
+  await page.mouse.up()
+  await expect(hiddenMap).toBeAttached()
+  await openTab(page, 'Log')
+  await expect(filter).toBeChecked()
+})
+
 test('keys move the timeline', async ({ page, openAt }) => {
   await openAt({ game: SPIRIT_LIQUID_2, clock: 900 }, /^15:\d\d$/)
   const slider = page.getByRole('slider')
