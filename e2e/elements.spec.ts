@@ -10,7 +10,7 @@ async function slidesOfSort(page: Page) {
   await expect(rows(page)).toHaveCount(10)
   const slides = await page.evaluateHandle(() => {
     const seen = { total: 0 }
-    addEventListener('transitionrun', () => seen.total++)
+    addEventListener('transitionrun', () => seen.total++, true)
     return seen
   })
   const first = await rows(page).first().getAttribute('aria-label')

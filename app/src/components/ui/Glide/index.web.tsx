@@ -6,6 +6,10 @@ const gliding = createStyler('box glide')
 /** A jump is cheaper to style with no transition at all. */
 const jumping = createStyler('box')
 
+// React would search the screen twice for a handler of each: a tenth of a poll, with ten heroes gliding.
+for (const type of ['transitionrun', 'transitionstart'])
+  addEventListener(type, (event) => event.stopPropagation(), true)
+
 export function Glide({
   x,
   y,
