@@ -13,6 +13,9 @@ import { Text } from '../../ui/Text'
 import { Countdown } from '../Countdown'
 import { styles } from './styles'
 
+/** With more dead than this, each countdown goes under its hero, so that a whole team fits a small phone. */
+const MOST_SIDE_BY_SIDE = 3
+
 export function Respawns({
   players,
   beat,
@@ -31,6 +34,7 @@ export function Respawns({
         {t('match.map.allAlive')}
       </Text>
     )
+  const isCrowded = dead.length > MOST_SIDE_BY_SIDE
   return dead.map((player) => (
     <Box
       key={playerKey(player)}
@@ -38,7 +42,7 @@ export function Respawns({
       collapsable
       role='img'
       aria-label={`${heroName(t, player.heroId)}, ${t('match.scoreboard.respawn', { seconds: player.respawnSec })}`}
-      style={styles.timer}
+      style={isCrowded ? styles.stackedTimer : styles.timer}
     >
       <HeroIcon
         heroId={player.heroId}
@@ -47,6 +51,7 @@ export function Respawns({
       <Countdown
         seconds={player.respawnSec}
         beat={beat}
+        variant={isCrowded ? 'caption' : 'body'}
         color={theme[player.side]}
         format={(seconds) => t('match.map.seconds', { seconds })}
       />

@@ -51,21 +51,25 @@ export function MapFacts({
       beat={beat}
     />
   )
+  const respawnRow = (
+    <Scroll
+      horizontal
+      style={form === 'list' && styles.deadInList}
+      contentContainerStyle={styles.dead}
+    >
+      {respawns}
+    </Scroll>
+  )
   if (form === 'strip') {
     return (
       <Card style={styles.strip}>
-        <Scroll
-          horizontal
-
-          contentContainerStyle={styles.dead}
-        >
-          {respawns}
-        </Scroll>
+        {respawnRow}
         {roshan}
       </Card>
     )
   }
 
+  const isColumn = form === 'column'
   const holder = aegisHolder(detail.players)
   const standing = difference(BUILDING_KEYS, detail.fallenBuildings).map(
     buildingOf,
@@ -87,11 +91,11 @@ export function MapFacts({
       </Text>
     ))
   const fact = (label: string, value: ReactNode): ReactNode => (
-    <Box style={styles.fact}>
+    <Box style={[styles.fact, isColumn && styles.wrapped]}>
       <Text
         dense
         variant='subtext'
-        style={form === 'column' ? styles.labelAbove : styles.label}
+        style={isColumn ? styles.labelAbove : styles.label}
       >
         {label}
       </Text>
@@ -99,7 +103,7 @@ export function MapFacts({
     </Box>
   )
   return (
-    <Card style={[styles.list, form === 'column' && styles.column]}>
+    <Card style={[styles.list, isColumn && styles.column]}>
       {fact(t('match.map.towers'), tally('tower'))}
       {fact(t('match.map.barracks'), tally('barracks'))}
       {fact(t('match.map.roshan'), roshan)}
@@ -113,7 +117,7 @@ export function MapFacts({
           {holder ? heroName(t, holder.heroId) : '–'}
         </Text>,
       )}
-      {fact(t('match.map.respawning'), respawns)}
+      {fact(t('match.map.respawning'), isColumn ? respawns : respawnRow)}
     </Card>
   )
 }

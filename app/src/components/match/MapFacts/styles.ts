@@ -14,14 +14,17 @@ export const styles = StyleSheet.create({
   fact: {
     minHeight: 24,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
     rowGap: 4,
   },
+  wrapped: { flexWrap: 'wrap' },
   column: { gap: PADDING },
   label: { flexGrow: 1 },
   labelAbove: { width: '100%' },
+  // Stacked timers reach into the gaps around their row, so the list keeps its height.
+  deadInList: { flexGrow: 0, marginVertical: -6 },
   dead: { alignItems: 'center', gap: GAP },
   timer: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  stackedTimer: { minWidth: 26, alignItems: 'center' },
 })
