@@ -152,7 +152,10 @@ export const LogRow = memo(function LogRow({
         {by ? `${by}\n${clock}` : clock}
       </Text>
       {leadingIcon(entry)}
-      <Box style={styles.words}>
+      <Box
+        collapsable
+        style={styles.words}
+      >
         <Text
           color={theme.figure}
           numberOfLines={victims ? 1 : 2}

@@ -18,7 +18,10 @@ export function Victims({ heroIds, teams }: Props): ReactNode {
   const t = useStrings()
   const sides = SIDES.filter((side) => heroIds[side].length > 0)
   return (
-    <Box style={styles.victims}>
+    <Box
+      collapsable
+      style={styles.victims}
+    >
       {sides.map((side, index) => (
         <Fragment key={side}>
           <Text

@@ -6,6 +6,7 @@ import {
   useEffect,
   useRef,
   useState,
+  type PropsWithChildren,
   type ReactNode,
 } from 'react'
 import { FlatList, useWindowDimensions } from 'react-native'
@@ -30,6 +31,9 @@ interface Props {
   teams: TeamNames
   onJump(spot: Spot): void
 }
+
+/** A row of known height needs no view around it. */
+const BareCell = ({ children }: PropsWithChildren): ReactNode => children
 
 /** Most polls bring no event and no purchase. */
 const isSameLog = (a: Props, b: Props): boolean =>
@@ -84,9 +88,9 @@ export const Log = memo(function Log({
   const total = all.length
   const lastTotal = useRef(total)
   useEffect(() => {
-    if (total < lastTotal.current) toTop()
+    if (heldIds && total < lastTotal.current) toTop()
     lastTotal.current = total
-  }, [total, toTop])
+  }, [heldIds, total, toTop])
 
   return (
     <Box style={styles.log}>
@@ -107,6 +111,7 @@ export const Log = memo(function Log({
             onPress={jump}
           />
         )}
+        CellRendererComponent={BareCell}
         onScroll={({ nativeEvent }) => {
           const isAtTop = nativeEvent.contentOffset.y <= AT_TOP_WITHIN
           setHeldIds((held) =>

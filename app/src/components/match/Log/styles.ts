@@ -13,11 +13,12 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-
     paddingHorizontal: GAP,
     borderRadius: GAP,
     borderLeftWidth: EDGE,
     backgroundColor: theme.card,
+    // A browser then moves the row to make room for another without painting it again.
+    transform: [{ translateY: 0 }],
   },
   fight: { backgroundColor: theme.raised },
   clock: { minWidth: 36 },
