@@ -1,3 +1,4 @@
+import { SIDES } from '@lmt/core/model/series'
 import { expect, test } from './support/fixtures'
 import { openTab } from './support/matchScreen'
 import { PHONE, SMALL_PHONE, TABLET, TABLET_LANDSCAPE } from './support/screens'
@@ -26,3 +27,24 @@ for (const screen of [SMALL_PHONE, PHONE, TABLET, TABLET_LANDSCAPE])
     await dead.last().scrollIntoViewIfNeeded()
     await expect(dead.last()).toBeInViewport({ ratio: 0.95 })
   })
+
+test('beside a small map, ten respawns are named and leave the graphs in place', async ({
+  page,
+  source,
+  standIn,
+}) => {
+  const game = source.addMatch().startGame({ clock: 'held' })
+  await page.setViewportSize({ width: 1024, height: 680 })
+  await (await standIn()).openMatch()
+  await expect(page.getByText('Everyone is alive')).toBeVisible()
+  const graph = page.getByText('Experience', { exact: true })
+  const place = await graph.boundingBox()
+
+  for (const side of SIDES)
+    for (const slot of SLOTS) game.setPlayer(side, slot, { respawnSec: 118 })
+  const dead = page.getByRole('img', { name: /118/ })
+  await expect(dead).toHaveText(Array(10).fill(/^\D{3,}\d+s$/))
+  expect(await graph.boundingBox()).toEqual(place)
+  await dead.last().scrollIntoViewIfNeeded()
+  await expect(dead.last()).toBeInViewport({ ratio: 0.95 })
+})

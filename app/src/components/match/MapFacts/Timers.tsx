@@ -19,9 +19,12 @@ const MOST_SIDE_BY_SIDE = 3
 export function Respawns({
   players,
   beat,
+  named,
 }: {
   players: Player[]
   beat: Beat | null
+  /** For where each hero has a line of its own. */
+  named: boolean
 }): ReactNode {
   const t = useStrings()
   const dead = players.filter(({ respawnSec }) => respawnSec > 0)
@@ -34,7 +37,7 @@ export function Respawns({
         {t('match.map.allAlive')}
       </Text>
     )
-  const isCrowded = dead.length > MOST_SIDE_BY_SIDE
+  const isCrowded = !named && dead.length > MOST_SIDE_BY_SIDE
   return dead.map((player) => (
     <Box
       key={playerKey(player)}
@@ -48,6 +51,17 @@ export function Respawns({
         heroId={player.heroId}
         size={22}
       />
+      {named && (
+        <Text
+          dense
+          variant='caption'
+          color={theme.figure}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {heroName(t, player.heroId)}
+        </Text>
+      )}
       <Countdown
         seconds={player.respawnSec}
         beat={beat}

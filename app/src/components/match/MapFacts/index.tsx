@@ -8,6 +8,7 @@ import type { GameDetail } from '@lmt/core/model/game'
 import { SIDES, type GameHeader } from '@lmt/core/model/series'
 import difference from 'lodash/difference'
 import type { ReactNode } from 'react'
+import type { StyleProp, ViewStyle } from 'react-native'
 import { heroName } from '../../../functions/gameNames'
 import { beatOf, type MomentClock } from '../../../hooks/useMoment'
 import { useStrings } from '../../../hooks/useStrings'
@@ -39,11 +40,19 @@ export function MapFacts({
 }: Props): ReactNode {
   const t = useStrings()
   const beat = beatOf(game, clock)
+  const isColumn = form === 'column'
   const respawns = (
-    <Respawns
-      players={detail.players}
-      beat={beat}
-    />
+    <Scroll
+      horizontal={!isColumn}
+      style={form === 'list' && styles.deadInList}
+      contentContainerStyle={isColumn ? styles.deadDown : styles.deadAcross}
+    >
+      <Respawns
+        players={detail.players}
+        beat={beat}
+        named={isColumn}
+      />
+    </Scroll>
   )
   const roshan = (
     <RoshanTimer
@@ -51,25 +60,15 @@ export function MapFacts({
       beat={beat}
     />
   )
-  const respawnRow = (
-    <Scroll
-      horizontal
-      style={form === 'list' && styles.deadInList}
-      contentContainerStyle={styles.dead}
-    >
-      {respawns}
-    </Scroll>
-  )
   if (form === 'strip') {
     return (
       <Card style={styles.strip}>
-        {respawnRow}
+        {respawns}
         {roshan}
       </Card>
     )
   }
 
-  const isColumn = form === 'column'
   const holder = aegisHolder(detail.players)
   const standing = difference(BUILDING_KEYS, detail.fallenBuildings).map(
     buildingOf,
@@ -90,8 +89,12 @@ export function MapFacts({
         }
       </Text>
     ))
-  const fact = (label: string, value: ReactNode): ReactNode => (
-    <Box style={[styles.fact, isColumn && styles.wrapped]}>
+  const fact = (
+    label: string,
+    value: ReactNode,
+    inColumn: StyleProp<ViewStyle> = styles.factInColumn,
+  ): ReactNode => (
+    <Box style={isColumn ? inColumn : styles.fact}>
       <Text
         dense
         variant='subtext'
@@ -117,7 +120,7 @@ export function MapFacts({
           {holder ? heroName(t, holder.heroId) : '–'}
         </Text>,
       )}
-      {fact(t('match.map.respawning'), isColumn ? respawns : respawnRow)}
+      {fact(t('match.map.respawning'), respawns, styles.restOfColumn)}
     </Card>
   )
 }
